@@ -1,0 +1,39 @@
+import type { QuantizedNote, Track } from '@/src/session/model';
+
+/** Per pitch, the longest note of each start step, ascending by `startStep`. */
+function groupNotesByPitch({ layers }: Track): QuantizedNote[][] {
+  const notesByPitch = new Map<number, Map<number, QuantizedNote>>();
+  for (const note of layers.flatMap(({ notes }) => notes)) {
+    const notesByStep = notesByPitch.get(note.midi) ?? new Map<number, QuantizedNote>();
+    notesByPitch.set(note.midi, notesByStep);
+    if (note.lengthSteps > (notesByStep.get(note.startStep)?.lengthSteps ?? 0)) {
+      notesByStep.set(note.startStep, note);
+    }
+  }
+  return [...notesByPitch.values()].map((notesByStep) =>
+    [...notesByStep.values()].sort((first, second) => first.startStep - second.startStep),
+  );
+}
+
+function splitAtLoopEnd(note: QuantizedNote, loopSteps: number): QuantizedNote[] {
+  const overflowSteps = note.startStep + note.lengthSteps - loopSteps;
+  if (overflowSteps <= 0) return [note];
+  return [
+    { ...note, lengthSteps: note.lengthSteps - overflowSteps },
+    { ...note, startStep: 0, lengthSteps: overflowSteps },
+  ];
+}
+
+/**
+ * One cycle of `track`, with no note past `loopSteps` and no overlap within a pitch, which a MIDI
+ * channel cannot represent: a note ends where the next one of its pitch starts.
+ */
+export function flattenTrackNotes(track: Track, loopSteps: number): QuantizedNote[] {
+  return groupNotesByPitch(track).flatMap((notes) =>
+    notes.flatMap((note, index) => {
+      const nextStartStep = notes[index + 1]?.startStep ?? notes[0].startStep + loopSteps;
+      const lengthSteps = Math.min(note.lengthSteps, nextStartStep - note.startStep);
+      return splitAtLoopEnd({ ...note, lengthSteps }, loopSteps);
+    }),
+  );
+}
