@@ -1,0 +1,122 @@
+import { clampValue, floorMod } from '@/src/music/math';
+import { NOTE_VELOCITY } from '@/src/session/defaults';
+import type { QuantizedNote, TrackIndex } from '@/src/session/model';
+import { RANGES } from '@/src/session/ranges';
+
+/** A performed note in fractional absolute steps. */
+export interface CapturedNote {
+  midi: number;
+  onsetStep: number;
+  /** Null while the note is held. */
+  releaseStep: number | null;
+}
+
+export interface PassNote extends QuantizedNote {
+  /** The absolute step of the performance. The loop plays only the occurrences after it. */
+  performedStep: number;
+}
+
+/** Absolute steps. `startStep` is an integer. */
+export interface PassRange {
+  startStep: number;
+  /** The earliest onset that is recorded however short the note is. */
+  captureStartStep: number;
+  loopSteps: number;
+}
+
+/** The notes of one pass. They stay unquantized, so late and held notes can still change. */
+export class RecordingPass {
+  /** Exclusive. One loop length after the start, unless Record or Stop ended the pass early. */
+  endStep: number;
+  /** The audible step at the commit. Null while the pass runs. */
+  commitStep: number | null = null;
+  /** True until the store has been told to unmute the track. */
+  isUnmutePending = true;
+  hasLayer = false;
+  hasUnpublishedNotes = false;
+  private readonly capturedNotes: CapturedNote[] = [];
+  private lastArpStep = -Infinity;
+  private playbackNotes: PassNote[] | null = null;
+
+  constructor(
+    readonly trackIndex: TrackIndex,
+    readonly layerId: string,
+    readonly range: PassRange,
+  ) {
+    this.endStep = range.startStep + range.loopSteps;
+  }
+
+  addNote(note: CapturedNote): void {
+    this.capturedNotes.push(note);
+    this.invalidateNotes();
+  }
+
+  /** Ignores a note that is outside the pass or not later than the last arpeggio note. */
+  addArpNote(midi: number, onsetStep: number, releaseStep: number): void {
+    const isInPass = onsetStep >= this.range.startStep && onsetStep < this.endStep;
+    if (!isInPass || onsetStep <= this.lastArpStep) return;
+    this.lastArpStep = onsetStep;
+    this.addNote({ midi, onsetStep, releaseStep });
+  }
+
+  /** Ends the pass at `step` if it still runs then, and releases its held notes there. */
+  closeAt(step: number): void {
+    if (step < this.endStep) {
+      this.endStep = step;
+      this.invalidateNotes();
+    }
+    for (const note of this.capturedNotes) {
+      if (note.releaseStep !== null) continue;
+      note.releaseStep = step;
+      this.invalidateNotes();
+    }
+  }
+
+  /** Call it after changing a note that was passed to `addNote`. */
+  invalidateNotes(): void {
+    this.playbackNotes = null;
+    this.hasUnpublishedNotes = true;
+  }
+
+  /**
+   * The notes to schedule, cached until one changes. A note that is still held when the loop
+   * reaches it again has the maximum length.
+   */
+  getPlaybackNotes(): PassNote[] {
+    this.playbackNotes ??= this.quantizeNotes(Infinity);
+    return this.playbackNotes;
+  }
+
+  /** The notes to store, with held notes ending at `currentStep` and duplicates merged. */
+  getLayerNotes(currentStep: number): QuantizedNote[] {
+    const noteByKey = new Map<number, QuantizedNote>();
+    for (const { startStep, lengthSteps, midi, velocity } of this.quantizeNotes(currentStep)) {
+      const key = startStep * (RANGES.midi.max + 1) + midi;
+      if (lengthSteps > (noteByKey.get(key)?.lengthSteps ?? 0)) {
+        noteByKey.set(key, { startStep, lengthSteps, midi, velocity });
+      }
+    }
+    return [...noteByKey.values()].sort(
+      (first, second) => first.startStep - second.startStep || first.midi - second.midi,
+    );
+  }
+
+  private quantizeNotes(currentStep: number): PassNote[] {
+    const { startStep, captureStartStep, loopSteps } = this.range;
+    const notes: PassNote[] = [];
+    for (const { midi, onsetStep, releaseStep } of this.capturedNotes) {
+      const isHeldIntoPass = onsetStep < captureStartStep;
+      const durationSteps = (releaseStep ?? currentStep) - (isHeldIntoPass ? startStep : onsetStep);
+      if (onsetStep > this.endStep || (isHeldIntoPass && durationSteps < 1)) continue;
+      const performedStep = Math.max(startStep, Math.round(onsetStep));
+      notes.push({
+        startStep: floorMod(performedStep, loopSteps),
+        lengthSteps: clampValue(Math.round(durationSteps), 1, loopSteps),
+        midi,
+        velocity: NOTE_VELOCITY,
+        performedStep,
+      });
+    }
+    return notes;
+  }
+}
