@@ -27,8 +27,9 @@ function createNumericEnumSchema<Value extends number>(values: readonly Value[])
   return z.custom<Value>((value) => values.includes(value), `Expected one of ${values.join(', ')}`);
 }
 
-// The format of `Date.toISOString`, whose lexicographic order is chronological.
-const timestampSchema = z.string().datetime({ precision: 3 });
+// The format of `Date.toISOString`, whose lexicographic order is chronological. `.datetime()` would
+// rebuild the same pattern for every value.
+const timestampSchema = z.string().regex(z.datetimeRegex({ precision: 3 }), 'Expected an ISO date');
 
 const patchSchema = z.object({
   sessionId: z.string(),
