@@ -88,6 +88,8 @@ test.each([
   ['duplicates merge into the longest note', '4+2 4+6 4+3', '4+6'],
   ['a note ends where the same pitch is retriggered', '0+8 4+8', '0+4 4+8'],
   ['a wrapped note ends where the same pitch is retriggered', '28+12 2+8', '0+2 2+8 28+4'],
+  ['a short note does not cut off a long one', '0+16 4+2', '0+4 4+12'],
+  ['a short note does not cut off a wrapped one', '28+12 2+1', '0+2 2+6 28+4'],
   ['a note at step 0 replaces the wrapped part', '28+8 0+6', '0+6 28+4'],
 ])('%s', (_, layers, expectedNotes) => {
   const session = createNumberedSession(1);
@@ -99,7 +101,7 @@ test.each([
   ).toBe(expectedNotes);
 });
 
-test('any session keeps its name, length and onsets, adds no sound and leaves no note hanging', () => {
+test('any session keeps its name, length, onsets and sounding steps, with no hanging note', () => {
   fc.assert(
     fc.property(sessionArbitrary, (session) => {
       const loopSteps = session.loopBars * 16;
@@ -117,7 +119,7 @@ test('any session keeps its name, length and onsets, adds no sound and leaves no
         for (const [startStep, , midi] of storedNotes) {
           expect(exportedNotes).toContainEqual([startStep, expect.any(Number), midi]);
         }
-        expect(getSoundingSteps([...storedNotes, ...exportedNotes], loopSteps)).toEqual(
+        expect(getSoundingSteps(exportedNotes, loopSteps)).toEqual(
           getSoundingSteps(storedNotes, loopSteps),
         );
       });

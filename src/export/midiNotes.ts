@@ -1,3 +1,4 @@
+import { floorMod } from '@/src/music/math';
 import type { QuantizedNote, Track } from '@/src/session/model';
 
 /** Per pitch, the longest note of each start step, ascending by `startStep`. */
@@ -15,6 +16,15 @@ function groupNotesByPitch({ layers }: Track): QuantizedNote[][] {
   );
 }
 
+/** The steps from `step` to the latest end of the `notes` that cover it. */
+function getRemainingSteps(notes: QuantizedNote[], step: number, loopSteps: number): number {
+  return Math.max(
+    ...notes.map(
+      ({ startStep, lengthSteps }) => lengthSteps - floorMod(step - startStep, loopSteps),
+    ),
+  );
+}
+
 function splitAtLoopEnd(note: QuantizedNote, loopSteps: number): QuantizedNote[] {
   const overflowSteps = note.startStep + note.lengthSteps - loopSteps;
   if (overflowSteps <= 0) return [note];
@@ -26,13 +36,15 @@ function splitAtLoopEnd(note: QuantizedNote, loopSteps: number): QuantizedNote[]
 
 /**
  * One cycle of `track`, with no note past `loopSteps` and no overlap within a pitch, which a MIDI
- * channel cannot represent: a note ends where the next one of its pitch starts.
+ * channel cannot represent. As in playback, each onset retriggers the pitch, which sounds until
+ * the last overlapping note ends.
  */
 export function flattenTrackNotes(track: Track, loopSteps: number): QuantizedNote[] {
   return groupNotesByPitch(track).flatMap((notes) =>
     notes.flatMap((note, index) => {
       const nextStartStep = notes[index + 1]?.startStep ?? notes[0].startStep + loopSteps;
-      const lengthSteps = Math.min(note.lengthSteps, nextStartStep - note.startStep);
+      const remainingSteps = getRemainingSteps(notes, note.startStep, loopSteps);
+      const lengthSteps = Math.min(remainingSteps, nextStartStep - note.startStep);
       return splitAtLoopEnd({ ...note, lengthSteps }, loopSteps);
     }),
   );
