@@ -1,19 +1,18 @@
 import { floorMod } from '@/src/music/math';
+import { NoteIndex } from '@/src/sequencer/NoteIndex';
 import type { QuantizedNote, Track } from '@/src/session/model';
 
-/** Per pitch, the longest note of each start step, ascending by `startStep`. */
+/** Per pitch, the merged notes of all layers, ascending by `startStep`. */
 function groupNotesByPitch({ layers }: Track): QuantizedNote[][] {
-  const notesByPitch = new Map<number, Map<number, QuantizedNote>>();
-  for (const note of layers.flatMap(({ notes }) => notes)) {
-    const notesByStep = notesByPitch.get(note.midi) ?? new Map<number, QuantizedNote>();
-    notesByPitch.set(note.midi, notesByStep);
-    if (note.lengthSteps > (notesByStep.get(note.startStep)?.lengthSteps ?? 0)) {
-      notesByStep.set(note.startStep, note);
-    }
-  }
-  return [...notesByPitch.values()].map((notesByStep) =>
-    [...notesByStep.values()].sort((first, second) => first.startStep - second.startStep),
-  );
+  const noteIndex = new NoteIndex();
+  noteIndex.setLayers(layers);
+  return noteIndex
+    .getDistinctPitchNotes()
+    .map(({ midi }) =>
+      [...noteIndex.getNotesOfPitch(midi)].sort(
+        (first, second) => first.startStep - second.startStep,
+      ),
+    );
 }
 
 /** The steps from `step` to the latest end of the `notes` that cover it. */

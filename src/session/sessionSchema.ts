@@ -74,7 +74,7 @@ function isInRange(value: unknown, { min, max, isInteger }: NumericRange): boole
 
 /**
  * The step ranges depend on `loopBars`. A zod object per note event would also block the JS thread
- * for most of the scheduling lookahead in a session of 1,000 layers.
+ * for much of the scheduling lookahead in a session of 1,000 layers.
  */
 function hasValidNotes({ loopBars, tracks }: Session): boolean {
   const loopSteps = loopBars * STEPS_PER_BAR;
