@@ -1,7 +1,13 @@
 import type { CancelTimer, Clock } from '@/src/time/Clock';
 
+/** The wall clock, which unlike `performance.now` has one origin on the UI and JS threads. */
+export function getTimestampMs(): number {
+  'worklet';
+  return Date.now();
+}
+
 export const systemClock: Clock = {
-  getTimeMs: () => Date.now(),
+  getTimeMs: getTimestampMs,
   startTimeout(callback: () => void, delayMs: number): CancelTimer {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);

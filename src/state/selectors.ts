@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { buildHexLabels } from '@/src/grid/hexLabels';
 import type { MusicalKey } from '@/src/music/modes';
-import type { Session, Track } from '@/src/session/model';
+import type { Tuning } from '@/src/music/pitchLayouts';
+import { type Session, STEPS_PER_BAR, type TrackIndex } from '@/src/session/model';
+import { hasLayers } from '@/src/session/sessionContent';
 
 import type { RootState } from './store';
 
@@ -17,20 +20,30 @@ export const selectKey = createSelector(
   (tonic, mode): MusicalKey => ({ tonic, mode }),
 );
 
-export function selectArmedTrack(state: RootState): Track {
-  return selectSession(state).tracks[state.transport.armedTrackIndex];
+export const selectTuning = createSelector(
+  [
+    (state: RootState) => selectSession(state).layout,
+    (state: RootState) => selectSession(state).tonic,
+  ],
+  (layout, tonic): Tuning => ({ layout, tonic }),
+);
+
+export const selectHexLabels = createSelector([selectKey], buildHexLabels);
+
+export function selectLoopSteps(state: RootState): number {
+  return selectSession(state).loopBars * STEPS_PER_BAR;
+}
+
+export function selectLayerCount(state: RootState, trackIndex: TrackIndex): number {
+  return selectSession(state).tracks[trackIndex].layers.length;
 }
 
 export function selectIsTransportRunning(state: RootState): boolean {
   return state.transport.status.state !== 'stopped';
 }
 
-export function selectHasLayers(state: RootState): boolean {
-  return selectSession(state).tracks.some((track) => track.layers.length > 0);
-}
-
 export function selectIsLoopLengthLocked(state: RootState): boolean {
-  return selectHasLayers(state) || state.transport.status.pass !== null;
+  return hasLayers(selectSession(state)) || state.transport.status.pass !== null;
 }
 
 /** The distinct held and latched pitches, ascending. */
