@@ -1,0 +1,1 @@
+export { ArpeggiatorPanel as default } from '@/src/components/panels/ArpeggiatorPanel';

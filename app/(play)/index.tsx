@@ -1,0 +1,3 @@
+export default function NoPanel(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { KeyPanel as default } from '@/src/components/panels/KeyPanel';

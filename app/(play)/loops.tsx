@@ -1,0 +1,1 @@
+export { LoopsPanel as default } from '@/src/components/panels/LoopsPanel';

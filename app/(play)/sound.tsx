@@ -1,0 +1,1 @@
+export { SoundPanel as default } from '@/src/components/panels/SoundPanel';

@@ -1,0 +1,1 @@
+export { TempoPanel as default } from '@/src/components/panels/TempoPanel';

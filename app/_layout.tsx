@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/src/components/app/CrashScreen';
+export { RootLayout as default } from '@/src/components/app/RootLayout';
+
+export const unstable_settings = { anchor: '(play)' };

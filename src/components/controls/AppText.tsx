@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { TEXT_STYLES, type TextVariant } from '@/src/theme/typography';
+import { useTheme } from '@/src/theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant: TextVariant;
+  color?: string;
+}
+
+/** Text that wraps and follows the system text size. */
+export function AppText({ variant, color, style, ...textProps }: AppTextProps): ReactNode {
+  const colors = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      style={[TEXT_STYLES[variant], { color: color ?? colors.text }, style]}
+      {...textProps}
+    />
+  );
+}
+
+/** One line of text in a control of fixed size. */
+export function ControlText(props: AppTextProps): ReactNode {
+  return <AppText adjustsFontSizeToFit maxFontSizeMultiplier={1.15} numberOfLines={1} {...props} />;
+}

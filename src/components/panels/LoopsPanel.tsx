@@ -1,0 +1,111 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LOOP_BARS, TRACK_INDICES } from '@/src/session/model';
+import { useAppDispatch, useAppSelector } from '@/src/state/hooks';
+import { selectIsLoopLengthLocked, selectSession } from '@/src/state/selectors';
+import { sessionActions } from '@/src/state/sessionSlice';
+import { changeLoopBars } from '@/src/state/thunks';
+import { useTheme } from '@/src/theme/useTheme';
+
+import { useRuntime } from '../app/RuntimeContext';
+import { ControlText } from '../controls/AppText';
+import { Button } from '../controls/Button';
+import { Dialog } from '../controls/Dialog';
+import { OptionPills } from '../controls/OptionPills';
+import { Panel } from '../controls/Panel';
+import { Toggle } from '../controls/Toggle';
+import { TempoSlider } from './TempoSlider';
+import { TrackRow } from './TrackRow';
+
+function ClickToggles(): ReactNode {
+  const dispatch = useAppDispatch();
+  const countIn = useAppSelector((state) => selectSession(state).countIn);
+  const metronome = useAppSelector((state) => selectSession(state).metronome);
+  return (
+    <View style={styles.toggles}>
+      <Toggle
+        testID="count-in-toggle"
+        label="Count-in"
+        isLabelVisible
+        isOn={countIn}
+        onToggle={() => dispatch(sessionActions.toggleCountIn())}
+      />
+      <Toggle
+        testID="loops-metronome-toggle"
+        label="Metronome"
+        isLabelVisible
+        isOn={metronome}
+        onToggle={() => dispatch(sessionActions.toggleMetronome())}
+      />
+    </View>
+  );
+}
+
+export function LoopsPanel(): ReactNode {
+  const colors = useTheme();
+  const dispatch = useAppDispatch();
+  const { instrument } = useRuntime();
+  const loopBars = useAppSelector((state) => selectSession(state).loopBars);
+  const isLocked = useAppSelector(selectIsLoopLengthLocked);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+
+  return (
+    <Panel title="Loops" accessory={<ClickToggles />}>
+      {TRACK_INDICES.map((trackIndex) => (
+        <TrackRow key={trackIndex} trackIndex={trackIndex} />
+      ))}
+      <View style={styles.row}>
+        <ControlText variant="label" color={colors.secondaryText}>
+          Bars
+        </ControlText>
+        <OptionPills
+          testIDPrefix="loop-bars"
+          label="Loop length in bars"
+          values={LOOP_BARS}
+          selectedValue={loopBars}
+          isDisabled={isLocked}
+          onSelect={(value) => dispatch(changeLoopBars(value))}
+          style={styles.loopBars}
+        />
+        <TempoSlider hasCaption style={styles.tempo} />
+      </View>
+      <View style={styles.row}>
+        <ControlText variant="label" color={colors.secondaryText} style={styles.hint}>
+          {isLocked ? 'Clear loops to change length.' : 'Pick a track, tap Record and play.'}
+        </ControlText>
+        <Button
+          testID="clear-all"
+          variant="plain"
+          text="Clear all"
+          color={colors.record}
+          isDisabled={!isLocked}
+          onPress={() => setIsConfirmingClear(true)}
+          style={styles.clearAll}
+        />
+      </View>
+      {isConfirmingClear && (
+        <Dialog
+          title="Clear all loops?"
+          message="Every layer on all four tracks will be removed, and this can't be undone. Your sound stays as it is."
+          confirmText="Clear all"
+          isDestructive
+          onCancel={() => setIsConfirmingClear(false)}
+          onConfirm={() => {
+            instrument.clearAllTracks();
+            setIsConfirmingClear(false);
+          }}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggles: { flexDirection: 'row', gap: 18, marginRight: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  loopBars: { width: 184 },
+  tempo: { flex: 1, marginLeft: 12 },
+  hint: { flex: 1 },
+  clearAll: { marginRight: -10 },
+});
