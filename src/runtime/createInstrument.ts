@@ -5,16 +5,15 @@ import { clampValue } from '@/src/music/math';
 import type { AudioEngine } from '@/src/sequencer/AudioEngine';
 import { TICK_INTERVAL_MS } from '@/src/sequencer/Scheduler';
 import { Sequencer } from '@/src/sequencer/Sequencer';
-import type { Playhead } from '@/src/sequencer/snapshot';
 import { TEMPO_HISTORY_SECONDS } from '@/src/sequencer/TempoMap';
 import { selectSession } from '@/src/state/selectors';
 import { sessionActions } from '@/src/state/sessionSlice';
 import type { AppStore } from '@/src/state/store';
-import type { PlayheadAnchor } from '@/src/state/transportSlice';
 import type { CancelTimer, Clock } from '@/src/time/Clock';
 
 import type { Instrument } from './Instrument';
 import { applyEngineSettings, selectSequencerSettings } from './instrumentSettings';
+import { PlayheadTracker } from './PlayheadTracker';
 import { createEventAction, createSnapshotActions } from './sequencerActions';
 
 const LAYER_ID_LENGTH = 8;
@@ -31,20 +30,13 @@ export function createInstrument({ store, audioEngine, clock }: InstrumentServic
   let settings = selectSequencerSettings(store.getState());
   let cancelTickTimer: CancelTimer | null = null;
   let publicationCount = 0;
+  const playheadTracker = new PlayheadTracker(audioEngine, clock);
   const sequencer = new Sequencer(audioEngine, settings, () => nanoid(LAYER_ID_LENGTH));
 
   /** The age is clamped because the wall clock can be adjusted between an event and its delivery. */
   function getAudioTime(timestampMs: number): number {
     const ageSeconds = (clock.getTimeMs() - timestampMs) / 1000;
     return audioEngine.getCurrentTime() - clampValue(ageSeconds, 0, TEMPO_HISTORY_SECONDS);
-  }
-
-  function createAnchor({ step, time, stepsPerSecond }: Playhead): PlayheadAnchor {
-    return {
-      step: step + (audioEngine.getCurrentTime() - time) * stepsPerSecond,
-      timestampMs: clock.getTimeMs(),
-      stepsPerMs: stepsPerSecond / 1000,
-    };
   }
 
   function runTick(): void {
@@ -69,7 +61,7 @@ export function createInstrument({ store, audioEngine, clock }: InstrumentServic
     }
     const publicationId = ++publicationCount;
     const snapshot = sequencer.getSnapshot();
-    const anchor = snapshot.playhead && createAnchor(snapshot.playhead);
+    const anchor = playheadTracker.updateAnchor(snapshot.playhead);
     for (const action of createSnapshotActions(store.getState(), snapshot, anchor)) {
       if (publicationId === publicationCount) store.dispatch(action);
     }

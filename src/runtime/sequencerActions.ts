@@ -9,9 +9,6 @@ import { sessionActions } from '@/src/state/sessionSlice';
 import type { RootState } from '@/src/state/store';
 import { type PlayheadAnchor, transportActions } from '@/src/state/transportSlice';
 
-/** Above the jitter of an audio clock that advances once per 1024-frame hardware buffer. */
-const MAX_PLAYHEAD_DRIFT_MS = 30;
-
 function areListsEqual<Item>(first: readonly Item[], second: readonly Item[]): boolean {
   return (
     first.length === second.length &&
@@ -22,15 +19,6 @@ function areListsEqual<Item>(first: readonly Item[], second: readonly Item[]): b
 function areStatusesEqual(first: TransportStatus, second: TransportStatus): boolean {
   return (
     shallowEqual(first.pass, second.pass) && shallowEqual({ ...first, pass: second.pass }, second)
-  );
-}
-
-function isAnchorAccurate(anchor: PlayheadAnchor | null, actual: PlayheadAnchor | null): boolean {
-  if (!anchor || !actual) return anchor === actual;
-  const { step, timestampMs, stepsPerMs } = anchor;
-  const driftSteps = step + (actual.timestampMs - timestampMs) * stepsPerMs - actual.step;
-  return (
-    stepsPerMs === actual.stepsPerMs && Math.abs(driftSteps) <= MAX_PLAYHEAD_DRIFT_MS * stepsPerMs
   );
 }
 
@@ -57,7 +45,7 @@ export function createSnapshotActions(
   const { status, passNotes, touches, latchedPitches, soundingArpNote, soundingLoopNotes } =
     snapshot;
   return [
-    !isAnchorAccurate(transport.anchor, anchor) && transportActions.setAnchor(anchor),
+    transport.anchor !== anchor && transportActions.setAnchor(anchor),
     !areStatusesEqual(transport.status, status) && transportActions.setStatus(status),
     !areListsEqual(transport.passNotes, passNotes) && transportActions.setPassNotes(passNotes),
     !areListsEqual(notes.latchedPitches, latchedPitches) &&

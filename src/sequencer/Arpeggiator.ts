@@ -48,6 +48,7 @@ export class Arpeggiator {
   /** The recent and the scheduled notes, ascending by step. */
   notes: ArpNote[] = [];
   private sequence: ArpSequence = { pattern: [], rateSteps: 1, chordId: 0 };
+  private retainedNote: ArpNote | null = null;
 
   constructor(private readonly getSettings: GetSettings) {}
 
@@ -65,6 +66,22 @@ export class Arpeggiator {
       rateSteps === this.sequence.rateSteps &&
       pattern.join() === this.sequence.pattern.join();
     if (!isUnchanged) this.sequence = { pattern, rateSteps, chordId };
+    if (this.isActive || !arp.enabled) this.retainedNote = null;
+  }
+
+  /**
+   * If the chord was released before its first note, which is at or after `pendingStep`, keeps
+   * that note in the arpeggio and returns it.
+   */
+  retainFirstNote(pendingStep: number): ArpNote | null {
+    const note = this.notes.find(({ sequence }) => sequence.chordId === this.sequence.chordId);
+    this.retainedNote = !this.isActive && note && note.step >= pendingStep ? note : null;
+    return this.retainedNote;
+  }
+
+  rewind(): void {
+    this.notes = [];
+    this.retainedNote = null;
   }
 
   /**
@@ -72,28 +89,19 @@ export class Arpeggiator {
    * the start of the recording pass that contains `step`.
    */
   generateNote(step: number, passStartStep: number | null): ArpNote | null {
-    const { notes, sequence } = this;
+    const { notes, retainedNote } = this;
     while (notes.length > 0 && notes[notes.length - 1].step >= step) notes.pop();
-    if (!this.isActive || step % sequence.rateSteps !== 0) return null;
-
-    const patternIndex = this.getPatternIndex(step, passStartStep);
-    const note: ArpNote = {
-      step,
-      patternIndex,
-      midi: sequence.pattern[patternIndex],
-      endStep: step + sequence.rateSteps * GATE_RATIO,
-      sequence,
-      syncPoint: this.getSyncPoint({ step, patternIndex }, passStartStep),
-    };
-    notes.push(note);
+    const note = retainedNote?.step === step ? retainedNote : this.createNote(step, passStartStep);
+    if (note) notes.push(note);
     return note;
   }
 
-  /** The last multiple of the rate before `step`, or null if a note has started since. */
-  findVacantStepBefore(step: number): number | null {
+  /** The gate of the last multiple of the rate before `pendingStep`, unless a note started since. */
+  findVacantGate(pendingStep: number): Pick<ArpNote, 'step' | 'endStep'> | null {
     const { rateSteps } = this.sequence;
-    const gridStep = Math.floor((step - 1) / rateSteps) * rateSteps;
-    return this.notes.some((note) => note.step >= gridStep && note.step < step) ? null : gridStep;
+    const step = Math.floor((pendingStep - 1) / rateSteps) * rateSteps;
+    const isVacant = !this.notes.some((note) => note.step >= step && note.step < pendingStep);
+    return isVacant ? { step, endStep: this.getGateEndStep(step) } : null;
   }
 
   removeNotesBefore(step: number): void {
@@ -107,6 +115,24 @@ export class Arpeggiator {
     const patternIndex =
       sequence === this.sequence ? note.patternIndex : this.sequence.pattern.indexOf(midi);
     return patternIndex < 0 ? null : { midi, patternIndex };
+  }
+
+  private createNote(step: number, passStartStep: number | null): ArpNote | null {
+    const { sequence } = this;
+    if (!this.isActive || step % sequence.rateSteps !== 0) return null;
+    const patternIndex = this.getPatternIndex(step, passStartStep);
+    return {
+      step,
+      patternIndex,
+      midi: sequence.pattern[patternIndex],
+      endStep: this.getGateEndStep(step),
+      sequence,
+      syncPoint: this.getSyncPoint({ step, patternIndex }, passStartStep),
+    };
+  }
+
+  private getGateEndStep(step: number): number {
+    return step + this.sequence.rateSteps * GATE_RATIO;
   }
 
   private getPatternIndex(step: number, passStartStep: number | null): number {

@@ -31,7 +31,7 @@ export class Arrangement implements StepPlanner {
   }
 
   rewind(): void {
-    this.arpeggiator.removeNotesBefore(Infinity);
+    this.arpeggiator.rewind();
     for (const track of this.tracks) track.rewind();
   }
 

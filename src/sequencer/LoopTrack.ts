@@ -34,7 +34,7 @@ export class LoopTrack {
     if (track.layers !== previous?.layers || !areItemsIdentical(passes, this.passes)) {
       this.indexLayers(track, passes);
     }
-    if (previous && !track.muted) {
+    if (previous && track !== previous && !track.muted) {
       if (previous.muted || track.layers.length > previous.layers.length)
         this.resumeStep = nextStep;
     }

@@ -50,7 +50,7 @@ export class Recorder {
     const pass = this.passes.find(({ endStep }) => step < endStep) ?? null;
     const note: TouchNote = { midi, onsetStep: step, releaseStep: null, pass };
     this.noteByTouchId.set(touchId, note);
-    if (pass) pass.addNote(note);
+    if (pass) pass.addTouchNote(note);
     else this.unassignedNotes.push(note);
   }
 
@@ -58,7 +58,7 @@ export class Recorder {
     const pass = new RecordingPass(trackIndex, this.createLayerId(), range);
     for (const note of this.unassignedNotes) {
       note.pass = pass;
-      pass.addNote(note);
+      pass.addTouchNote(note);
     }
     this.unassignedNotes = [];
     this.passes = [...this.passes, pass];

@@ -34,8 +34,8 @@ export class RecordingPass {
   isUnmutePending = true;
   hasLayer = false;
   hasUnpublishedNotes = false;
-  private readonly capturedNotes: CapturedNote[] = [];
-  private lastArpStep = -Infinity;
+  private readonly touchNotes: CapturedNote[] = [];
+  private arpNotes: CapturedNote[] = [];
   private playbackNotes: PassNote[] | null = null;
 
   constructor(
@@ -46,33 +46,34 @@ export class RecordingPass {
     this.endStep = range.startStep + range.loopSteps;
   }
 
-  addNote(note: CapturedNote): void {
-    this.capturedNotes.push(note);
+  addTouchNote(note: CapturedNote): void {
+    this.touchNotes.push(note);
     this.invalidateNotes();
   }
 
   /** Ignores a note that is outside the pass or not later than the last arpeggio note. */
   addArpNote(midi: number, onsetStep: number, releaseStep: number): void {
     const isInPass = onsetStep >= this.range.startStep && onsetStep < this.endStep;
-    if (!isInPass || onsetStep <= this.lastArpStep) return;
-    this.lastArpStep = onsetStep;
-    this.addNote({ midi, onsetStep, releaseStep });
+    if (!isInPass || onsetStep <= (this.arpNotes.at(-1)?.onsetStep ?? -Infinity)) return;
+    this.arpNotes.push({ midi, onsetStep, releaseStep });
+    this.invalidateNotes();
   }
 
   /** Ends the pass at `step` if it still runs then, and releases its held notes there. */
   closeAt(step: number): void {
     if (step < this.endStep) {
       this.endStep = step;
+      this.arpNotes = this.arpNotes.filter(({ onsetStep }) => onsetStep < step);
       this.invalidateNotes();
     }
-    for (const note of this.capturedNotes) {
+    for (const note of this.touchNotes) {
       if (note.releaseStep !== null) continue;
       note.releaseStep = step;
       this.invalidateNotes();
     }
   }
 
-  /** Call it after changing a note that was passed to `addNote`. */
+  /** Call it after changing a note that was passed to `addTouchNote`. */
   invalidateNotes(): void {
     this.playbackNotes = null;
     this.hasUnpublishedNotes = true;
@@ -104,10 +105,10 @@ export class RecordingPass {
   private quantizeNotes(currentStep: number): PassNote[] {
     const { startStep, captureStartStep, loopSteps } = this.range;
     const notes: PassNote[] = [];
-    for (const { midi, onsetStep, releaseStep } of this.capturedNotes) {
+    for (const { midi, onsetStep, releaseStep } of this.touchNotes.concat(this.arpNotes)) {
       const isHeldIntoPass = onsetStep < captureStartStep;
       const durationSteps = (releaseStep ?? currentStep) - (isHeldIntoPass ? startStep : onsetStep);
-      if (onsetStep > this.endStep || (isHeldIntoPass && durationSteps < 1)) continue;
+      if (isHeldIntoPass && durationSteps < 1) continue;
       const performedStep = Math.max(startStep, Math.round(onsetStep));
       notes.push({
         startStep: floorMod(performedStep, loopSteps),

@@ -62,7 +62,7 @@ export class Scheduler {
   ) {}
 
   /** Releases every note and restarts the timeline at `step` after `delaySeconds`. */
-  startAt(step: number, delaySeconds = 0): void {
+  startAt(step: number, delaySeconds = this.timeline.marginSeconds): void {
     this.stop();
     this.nextStep = step;
     this.timeline.start(step, delaySeconds);
@@ -82,6 +82,8 @@ export class Scheduler {
 
   fillLookahead(): void {
     const { currentTime, isAdvancing } = this.timeline;
+    // An engine that resumes may have dropped its schedule, so pending steps are sent again then.
+    if (!isAdvancing) this.cancelStepsFrom(this.getFirstPendingStep());
     while (isAdvancing) {
       const step = this.nextStep;
       const time = this.timeline.getTimeAtStep(step);
@@ -99,9 +101,8 @@ export class Scheduler {
    */
   rescheduleFrom(time: number, sources: readonly ScheduledSource[]): void {
     const firstStep = this.getFirstPendingStep(time);
-    if (this.steps.some((scheduled) => scheduled.step >= firstStep && this.isStale(scheduled))) {
-      this.cancelStepsFrom(firstStep);
-    }
+    const stale = this.steps.find((other) => other.step >= firstStep && this.isStale(other));
+    if (stale) this.cancelStepsFrom(stale.step);
     this.notes = this.notes.filter(
       (note) =>
         note.step >= firstStep || !sources.includes(note.source) || this.updateStartedNote(note),
@@ -187,7 +188,6 @@ export class Scheduler {
     const { midi, velocity, endStep } = planned;
     const startTime = this.timeline.getTimeAtStep(step);
     const endTime = this.timeline.getTimeAtStep(endStep);
-    if (endTime <= this.timeline.earliestTime) return;
     if (source === 'arpeggio') {
       // The arpeggio is monophonic, also when a faster rate starts inside a longer note.
       for (const note of this.getSustainedNotes(source, step)) this.moveNoteEnd(note, step);
@@ -217,17 +217,14 @@ export class Scheduler {
     note.endTime = endTime;
   }
 
-  /** The engine ignores new notes while it is not running, so the step is scheduled again later. */
   private isStale({ step, time, hasClick }: ScheduledStep): boolean {
-    return (
-      !this.timeline.isAdvancing ||
-      time !== this.timeline.getTimeAtStep(step) ||
-      hasClick !== this.planner.hasClick(step)
-    );
+    return time !== this.timeline.getTimeAtStep(step) || hasClick !== this.planner.hasClick(step);
   }
 
   private cancelStepsFrom(firstStep: number): void {
-    const [{ time }] = this.steps.splice(this.steps.findIndex(({ step }) => step === firstStep));
+    const index = this.steps.findIndex(({ step }) => step === firstStep);
+    if (index < 0) return;
+    const [{ time }] = this.steps.splice(index);
     this.engine.cancelScheduledNotes(time);
     this.notes = this.notes.filter(({ step }) => step < firstStep);
     this.nextStep = firstStep;

@@ -25,8 +25,9 @@ export class TempoMap {
     this.segments = [{ time, step, stepSeconds: getStepSeconds(tempoBpm) }];
   }
 
-  /** Changes the tempo from `time` on. Earlier steps keep their times. */
-  setTempo(tempoBpm: number, time: number): void {
+  /** Changes the tempo at `fromTime`, or at the last change if that is later. */
+  setTempo(tempoBpm: number, fromTime: number): void {
+    const time = Math.max(fromTime, this.segments[this.segments.length - 1].time);
     const step = this.getStepAtTime(time);
     this.segments.push({ time, step, stepSeconds: getStepSeconds(tempoBpm) });
     while (this.segments[1].time < time - TEMPO_HISTORY_SECONDS) this.segments.shift();

@@ -37,10 +37,15 @@ export class Timeline {
     return this.currentTime - this.outputLatency;
   }
 
+  /** The audio clock can advance by this much, one hardware buffer, while a command runs. */
+  get marginSeconds(): number {
+    return this.earliestTime - this.currentTime;
+  }
+
   sampleClock(): void {
     this.isEngineRunning = this.engine.isRunning();
     this.currentTime = this.engine.getCurrentTime();
-    this.earliestTime = Math.max(this.earliestTime, this.engine.getEarliestTime());
+    this.earliestTime = this.engine.getEarliestTime();
     this.outputLatency = this.engine.getOutputLatency();
     this.applyPendingOrigin();
   }
@@ -61,7 +66,7 @@ export class Timeline {
   setTempo(tempoBpm: number): void {
     if (tempoBpm === this.tempoBpm) return;
     this.tempoBpm = tempoBpm;
-    this.tempoMap.setTempo(tempoBpm, this.earliestTime);
+    this.tempoMap.setTempo(tempoBpm, this.earliestTime + this.marginSeconds);
   }
 
   getTimeAtStep(step: number): number {

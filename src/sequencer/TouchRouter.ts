@@ -91,19 +91,20 @@ export class TouchRouter {
 
   private playLateFirstNote(time: number): void {
     const { arpeggiator, scheduler, timeline } = this.components;
-    const step = arpeggiator.findVacantStepBefore(scheduler.getFirstPendingStep());
-    if (step === null || step < timeline.originStep || !timeline.isAdvancing) return;
-    const latenessSeconds = time - timeline.outputLatency - timeline.getTimeAtStep(step);
-    if (Math.round(latenessSeconds * 1000) <= MAX_ARP_LATENESS_MS) {
-      scheduler.reconcileNotes('arpeggio', step);
+    const gate = arpeggiator.findVacantGate(scheduler.getFirstPendingStep());
+    if (!gate || gate.step < timeline.originStep || !timeline.isAdvancing) return;
+    const latenessSeconds = time - timeline.outputLatency - timeline.getTimeAtStep(gate.step);
+    const isGateOpen = timeline.getTimeAtStep(gate.endStep) > timeline.earliestTime;
+    if (isGateOpen && Math.round(latenessSeconds * 1000) <= MAX_ARP_LATENESS_MS) {
+      scheduler.reconcileNotes('arpeggio', gate.step);
     }
   }
 
-  /** A tap shorter than `ARP_START_DELAY_SECONDS` would otherwise be silent. */
+  /** A tap that ends before its first arpeggio note still plays that note once. */
   private playUnstartedArpeggio(): void {
     const { arpeggiator, scheduler, transport } = this.components;
-    if (transport.isRunning || arpeggiator.isActive || arpeggiator.notes.length === 0) return;
-    const [{ step, midi }] = arpeggiator.notes;
-    if (step >= scheduler.getFirstPendingStep()) this.liveVoices.playTap(midi);
+    const note = arpeggiator.retainFirstNote(scheduler.getFirstPendingStep());
+    // Without the transport, the timeline stops with the last touch.
+    if (note && !transport.isRunning) this.liveVoices.playTap(note.midi);
   }
 }

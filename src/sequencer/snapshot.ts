@@ -10,6 +10,7 @@ export interface Playhead {
   time: number;
   /** 0 while the engine is not running. */
   stepsPerSecond: number;
+  outputLatency: number;
 }
 
 /** What the player holds and hears at the time of the last command or tick. */
@@ -29,7 +30,12 @@ export function createSnapshot(components: SequencerComponents): SequencerSnapsh
   return {
     status: transport.getStatus(step),
     playhead: transport.isRunning
-      ? { step, time: timeline.currentTime, stepsPerSecond: timeline.getAudibleStepsPerSecond() }
+      ? {
+          step,
+          time: timeline.currentTime,
+          stepsPerSecond: timeline.getAudibleStepsPerSecond(),
+          outputLatency: timeline.outputLatency,
+        }
       : null,
     passNotes: recorder.getRunningPassNotes(),
     touches: heldNotes.getTouches().map(({ touch }) => touch),
