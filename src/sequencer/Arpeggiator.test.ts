@@ -49,15 +49,15 @@ describe('with the transport stopped', () => {
     expect(harness.engine.notes).toMatchObject([{ midi: 60, startTime: 0.01, endTime: 0.01 }]);
   });
 
-  test.each(['togglePlayback', 'pressRecord'])('%s restarts the pattern at once', (method) => {
-    const harness = startArpeggio({}, 48, 52, 55)[method](0.4).advanceTo(0.7);
+  test.each(['togglePlayback', 'pressRecord'])('%s restarts it on the next step', (method) => {
+    const harness = startArpeggio({}, 48, 52, 55)[method](0.26).advanceTo(0.7);
     expect(harness.getPlayedNotes('arpeggio')).toEqual([
       [0, 0.225, 48],
-      [0.25, 0.4, 52],
-      [0.4, 0.625, 48],
-      [0.65, 0.875, 52],
+      [0.25, 0.26, 52],
+      [0.375, 0.6, 48],
+      [0.625, 0.85, 52],
     ]);
-    expect(harness.getClickTimes()).toEqual([0.4]);
+    expect(harness.getClickTimes()).toEqual([0.375]);
   });
 });
 

@@ -24,7 +24,6 @@ export class Recorder {
   passes: readonly RecordingPass[] = [];
   /** Closed passes that may still have an event to report. */
   private closedPasses: RecordingPass[] = [];
-  private currentStep = 0;
   private readonly noteByTouchId = new Map<number, TouchNote>();
   /** Held and recent notes outside every pass, which the next pass may record. */
   private unassignedNotes: TouchNote[] = [];
@@ -87,26 +86,21 @@ export class Recorder {
     this.unassignedNotes = [];
   }
 
-  /** Captures the `arpNotes` that are audible by `step`, and frees what can no longer change. */
+  /** Captures the `arpNotes` that start before `step`, and frees what can no longer change. */
   advanceTo(step: number, arpNotes: readonly ArpNote[]): void {
-    this.currentStep = step;
     for (const pass of this.passes) {
       for (const note of arpNotes) {
-        if (note.step <= step) pass.addArpNote(note.midi, note.step, note.endStep);
+        if (note.step < step) pass.addArpNote(note.midi, note.step, note.endStep);
       }
-      if (this.isPassFinal(pass)) this.passes = this.passes.filter((other) => other !== pass);
+      if (this.isPassFinal(pass, step)) this.passes = this.passes.filter((other) => other !== pass);
     }
     this.unassignedNotes = this.unassignedNotes.filter(
       ({ releaseStep }) => releaseStep === null || releaseStep > step - STEPS_PER_BAR,
     );
   }
 
-  getRunningPassNotes(): QuantizedNote[] {
-    return this.runningPass?.getLayerNotes(this.currentStep) ?? [];
-  }
-
-  /** Dequeues the next change that the store must apply. */
-  takeEvent(): RecorderEvent | null {
+  /** Dequeues the next change that the store must apply. Held notes end at `step`. */
+  takeEvent(step: number): RecorderEvent | null {
     for (const pass of [...this.closedPasses, ...this.passes]) {
       const { trackIndex, layerId } = pass;
       if (pass.isUnmutePending) {
@@ -115,7 +109,7 @@ export class Recorder {
       }
       if (pass.commitStep === null || !pass.hasUnpublishedNotes) continue;
       pass.hasUnpublishedNotes = false;
-      const notes = pass.getLayerNotes(this.currentStep);
+      const notes = pass.getLayerNotes(step);
       if (notes.length === 0) continue;
       const type = pass.hasLayer ? 'layerChanged' : 'layerCommitted';
       pass.hasLayer = true;
@@ -126,11 +120,11 @@ export class Recorder {
   }
 
   /** One cycle after the commit, the stored layer plays exactly as the pass does. */
-  private isPassFinal(pass: RecordingPass): boolean {
+  private isPassFinal(pass: RecordingPass, step: number): boolean {
     return (
       pass.commitStep !== null &&
       !pass.hasUnpublishedNotes &&
-      this.currentStep > Math.ceil(pass.commitStep) + pass.range.loopSteps &&
+      step > Math.ceil(pass.commitStep) + pass.range.loopSteps &&
       ![...this.noteByTouchId.values()].some((note) => note.pass === pass)
     );
   }

@@ -62,7 +62,7 @@ export class Scheduler {
   ) {}
 
   /** Releases every note and restarts the timeline at `step` after `delaySeconds`. */
-  startAt(step: number, delaySeconds = this.timeline.marginSeconds): void {
+  startAt(step: number, delaySeconds: number): void {
     this.stop();
     this.nextStep = step;
     this.timeline.start(step, delaySeconds);

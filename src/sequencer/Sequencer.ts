@@ -64,18 +64,17 @@ export class Sequencer {
 
   /** Requires a stopped transport. */
   startPlayback(): void {
-    const { scheduler, transport } = this.components;
     this.advanceToClock();
-    scheduler.startAt(0);
-    transport.play();
+    this.restartTimeline(0);
+    this.components.transport.play();
     this.touchRouter.recordHeldTouches();
     this.updateSchedule();
   }
 
   pressRecord(time: number): void {
-    const { scheduler, timeline, transport } = this.components;
+    const { timeline, transport } = this.components;
     this.advanceToClock();
-    if (!transport.isRunning) scheduler.startAt(this.settings.countIn ? -COUNT_IN_STEPS : 0);
+    if (!transport.isRunning) this.restartTimeline(this.settings.countIn ? -COUNT_IN_STEPS : 0);
     transport.pressRecord(timeline.getAudibleStep(time));
     this.touchRouter.recordHeldTouches();
     this.updateSchedule();
@@ -112,11 +111,21 @@ export class Sequencer {
 
   /** The owner must apply each event, and pass on the new settings, before the next command. */
   takeEvent(): RecorderEvent | null {
-    return this.components.recorder.takeEvent();
+    const { recorder, timeline } = this.components;
+    return recorder.takeEvent(timeline.getAudibleStep());
   }
 
   getSnapshot(): SequencerSnapshot {
     return createSnapshot(this.components);
+  }
+
+  /** A free-running arpeggio delays the start to its next step, so that no note sounds twice. */
+  private restartTimeline(step: number): void {
+    const { scheduler, timeline } = this.components;
+    const delaySeconds = timeline.isActive
+      ? timeline.getTimeAtStep(scheduler.getFirstPendingStep()) - timeline.earliestTime
+      : 0;
+    scheduler.startAt(step, Math.max(delaySeconds, timeline.marginSeconds));
   }
 
   private stopTransport(): void {

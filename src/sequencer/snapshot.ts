@@ -37,7 +37,7 @@ export function createSnapshot(components: SequencerComponents): SequencerSnapsh
           outputLatency: timeline.outputLatency,
         }
       : null,
-    passNotes: recorder.getRunningPassNotes(),
+    passNotes: recorder.runningPass?.getLayerNotes(step) ?? [],
     touches: heldNotes.getTouches().map(({ touch }) => touch),
     latchedPitches: heldNotes.getLatchedPitches(),
     soundingArpNote: arpeggiator.getSoundingNote(step),
