@@ -8,9 +8,10 @@ const TRIAD = [48, 52, 55];
 const PATTERN = [48, 52, 55, 60, 64, 67];
 const EXPECTED_LAYER = Array.from({ length: 16 }, (_, index) => [2 * index, 2, PATTERN[index % 6]]);
 
+/** The arpeggio runs from −3 s, and the pass from 0 to 4 s. */
 function recordLatchedTriad(options = {}) {
-  const harness = new InstrumentHarness({ arp, initialTime: -3, ...options });
-  return harness.playNotes(-3, -2.6, ...TRIAD).pressRecord(-2);
+  const harness = new InstrumentHarness({ arp, initialTime: -3.03, ...options });
+  return harness.playNotes(-3.03, -2.6, ...TRIAD).pressRecord(-2);
 }
 
 function getArpNotesFrom(harness: InstrumentHarness, time: number) {
