@@ -65,7 +65,7 @@ describe('an arpeggio over its own recording', () => {
   });
 
   test('is still captured by the next pass', () => {
-    const harness = recordLatchedTriad().holdRecord(-1.5).advanceTo(8);
+    const harness = recordLatchedTriad().holdRecord(-1.5).advanceTo(8.1);
     expect(harness.getLayers()).toEqual([EXPECTED_LAYER, EXPECTED_LAYER]);
     expect(getArpNotesFrom(harness, 4)).toEqual([]);
   });
