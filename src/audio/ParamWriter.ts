@@ -58,13 +58,18 @@ export class ParamWriter {
     }
     const points = this.getTargetPoints(curve, earliestTime);
     const reusedCount = countReusablePoints(this.pendingPoints, points);
-    if (reusedCount < this.pendingPoints.length) this.cancelPoints(reusedCount, earliestTime);
+    const [firstCancelled] = this.pendingPoints.splice(reusedCount);
+    if (firstCancelled) this.cancelFromPoint(firstCancelled, earliestTime);
     for (const point of points.slice(reusedCount)) this.appendPoint(point, earliestTime);
+    // A cancellation that arrives after the onset would remove only the end of the note.
+    if (firstCancelled && reusedCount === points.length && this.getLastPoint().value === 0) {
+      this.appendPoint({ time: firstCancelled.time, value: 0, isStep: true }, earliestTime);
+    }
   }
 
   rampToValue(value: number, earliestTime: number, durationSeconds?: number): void {
+    if (this.getLastPoint().value === value) return;
     const written = [this.anchor, ...this.pendingPoints];
-    if (written[written.length - 1].value === value) return;
     this.writeCurve(retargetCurve(written, earliestTime, value, durationSeconds), earliestTime);
   }
 
@@ -88,10 +93,14 @@ export class ParamWriter {
     return [{ time, value }, ...points];
   }
 
-  private cancelPoints(fromIndex: number, earliestTime: number): void {
-    const [firstCancelled] = this.pendingPoints.splice(fromIndex);
+  private getLastPoint(): CurvePoint {
+    return this.pendingPoints.at(-1) ?? this.anchor;
+  }
+
+  private cancelFromPoint(firstCancelled: CurvePoint, earliestTime: number): void {
+    const followsAnchor = this.pendingPoints.length === 0;
     const isRampRunning = this.anchor.time < earliestTime && isRamp(this.anchor, firstCancelled);
-    if (fromIndex === 0 && (isRampRunning || firstCancelled.time === this.anchor.time)) {
+    if (followsAnchor && (isRampRunning || firstCancelled.time === this.anchor.time)) {
       const value = isRampRunning
         ? getCurveValue([this.anchor, firstCancelled], earliestTime)
         : this.anchor.value;
@@ -105,7 +114,7 @@ export class ParamWriter {
   }
 
   private appendPoint(point: CurvePoint, earliestTime: number): void {
-    const previous = this.pendingPoints[this.pendingPoints.length - 1] ?? this.anchor;
+    const previous = this.getLastPoint();
     // A reused point can be up to TOLERANCE later than its counterpart in the new curve.
     const time = Math.max(point.time, previous.time);
     if (isRamp(previous, point)) {

@@ -3,7 +3,11 @@ import { describe, expect, test } from 'vitest';
 
 import { TRACK_INDICES, WAVEFORMS } from '@/src/session/model';
 import { denormalizeValue, NUMERIC_PATCH_FIELDS, PATCH_RANGES } from '@/src/session/ranges';
-import { expectSilence, expectWithinNativeLimits } from '@/test/audio/assertions';
+import {
+  expectSilence,
+  expectWithinNativeLimits,
+  findSoundingPitches,
+} from '@/test/audio/assertions';
 import { listPitches, SINE_PATCH, startEngine } from '@/test/audio/EngineHarness';
 import { setUpOfflineRenderer } from '@/test/audio/offlineRenderer';
 
@@ -75,6 +79,31 @@ test('1000 notes scheduled in one task stay within the native limits and are all
   );
   expect(new Set(onsets.map(({ args }) => args[1])).size).toBe(1000);
   expect(harness.clock.pendingTimerCount).toBe(0);
+  expectWithinNativeLimits(harness);
+});
+
+test.each(['noteOff', 'cancelNote', 'stopAll'])(
+  '%s ends a note although its commands arrive after the onset',
+  async (method) => {
+    const harness = startEngine({ releaseMs: 10 });
+    const { commands } = harness.context;
+    const noteId = harness.playNote(60, { source: 0, startTime: 0.12, endTime: 0.2 });
+    harness.advanceTo(0.1);
+    const commandCount = commands.length;
+    harness.engine[method](noteId);
+    harness.advanceTo(0.17);
+    for (const command of commands.slice(commandCount)) command.frame = harness.context.frame;
+    expectSilence((await renderAudio(harness, 0.3)).slice(0.18));
+  },
+);
+
+test('of 200 simultaneous notes, which exceed the command limit, the last 16 sound', async () => {
+  const harness = startEngine();
+  const pitches = listPitches(20, 60, 2);
+  for (let index = 0; index < 200; index++) harness.playNote(pitches[index % 20]);
+  harness.advanceTo(0.05);
+  const signal = await renderAudio(harness, 0.3);
+  expect(findSoundingPitches(signal.slice(0.03), pitches)).toEqual(pitches.slice(4));
   expectWithinNativeLimits(harness);
 });
 
