@@ -2,13 +2,14 @@ import type { TouchChange } from '@/src/grid/touchEvents';
 import { createInstrument } from '@/src/runtime/createInstrument';
 import type { Instrument } from '@/src/runtime/Instrument';
 import type { NoteSource } from '@/src/sequencer/AudioEngine';
-import { createSession, NOTE_VELOCITY } from '@/src/session/defaults';
+import { NOTE_VELOCITY } from '@/src/session/defaults';
 import type { ArpParameters, QuantizedNote, Session } from '@/src/session/model';
 import { sessionActions } from '@/src/state/sessionSlice';
 import { createAppStore } from '@/src/state/store';
 
 import { FakeAudioEngine } from './FakeAudioEngine';
 import { FakeClock } from './FakeClock';
+import { appendLayer, createNumberedSession } from './sessionBuilders';
 
 export type NoteTuple = [startStep: number, lengthSteps: number, midi: number];
 
@@ -38,17 +39,10 @@ export function createHarnessSession({
   tracks = [],
   ...fields
 }: HarnessOptions = {}): Session {
-  const createdAt = '2027-01-01T00:00:00.000Z';
-  const session = createSession({ id: 'session', name: 'Session 1', createdAt });
-  for (const track of session.tracks) {
-    track.layers = (tracks[track.index] ?? []).map((tuples, order) => {
-      const layerId = `${track.id}.${order}`;
-      const notes = createNotes(tuples).map((note, index) => {
-        return { id: `${layerId}.${index}`, layerId, ...note };
-      });
-      return { id: layerId, trackId: track.id, order, createdAt, notes };
-    });
-  }
+  const session = createNumberedSession(1);
+  tracks.forEach((layers, trackIndex) => {
+    for (const notes of layers) appendLayer(session, trackIndex, notes);
+  });
   return { ...session, tempoBpm: 120, ...fields, arp: { ...session.arp, ...arp } };
 }
 

@@ -108,7 +108,7 @@ export class RecordingPass {
     for (const { midi, onsetStep, releaseStep } of this.touchNotes.concat(this.arpNotes)) {
       const isHeldIntoPass = onsetStep < captureStartStep;
       const durationSteps = (releaseStep ?? currentStep) - (isHeldIntoPass ? startStep : onsetStep);
-      if (isHeldIntoPass && durationSteps < 1) continue;
+      if (isHeldIntoPass && Math.min(durationSteps, this.endStep - startStep) < 1) continue;
       const performedStep = Math.max(startStep, Math.round(onsetStep));
       notes.push({
         startStep: floorMod(performedStep, loopSteps),

@@ -97,18 +97,20 @@ export class LoopOracle {
     }
   }
 
-  private getPassNotes({ index }: Track, state = this.state) {
-    const { status, passNotes } = state.transport;
-    return status.pass?.trackIndex === index ? passNotes : [];
+  /** The uncommitted notes of `track`, if their pass started at least one cycle before `step`. */
+  private getPassNotes({ index }: Track, step: number, { session, transport } = this.state) {
+    const { pass } = transport.status;
+    const isPlayedBack =
+      pass?.trackIndex === index && step >= pass.startStep + session.current.loopBars * 16;
+    return isPlayedBack ? transport.passNotes : [];
   }
 
   private assertNoneDropped(track: Track, step: number, playedNotes: FakeNote[]) {
     const loopSteps = this.state.session.current.loopBars * 16;
-    const isAfterPass = step > (this.state.transport.status.pass?.startStep ?? 0) + loopSteps;
     const expectedNotes = track.layers
       .filter((layer) => step > this.commitSteps.get(layer)!)
       .flatMap(({ notes }) => notes)
-      .concat(isAfterPass ? this.getPassNotes(track) : [])
+      .concat(this.getPassNotes(track, step - 1))
       .filter(({ startStep }) => startStep === step % loopSteps);
     for (const { midi } of expectedNotes) {
       const sources = playedNotes.filter((note) => note.midi === midi).map(({ source }) => source);
@@ -124,16 +126,16 @@ export class LoopOracle {
     const isUnmuted = !track.muted || (status.pass !== null && armedTrackIndex === track.index);
     const trackNotes = [this.state, this.harness.state].flatMap((state) => [
       ...state.session.current.tracks[track.index].layers.flatMap(({ notes }) => notes),
-      ...this.getPassNotes(track, state),
+      ...this.getPassNotes(track, step, state),
     ]);
     for (const { midi } of playedNotes.filter(({ source }) => source === track.index)) {
       // The stored length of a note is not final while its touch is down.
-      const isCovered =
-        this.state.notes.touches.some((touch) => touch.midi === midi) ||
-        trackNotes.some(
-          (note) =>
-            note.midi === midi && floorMod(step - note.startStep, loopSteps) < note.lengthSteps,
-        );
+      const isHeld = this.state.notes.touches.some((touch) => touch.midi === midi);
+      const isCovered = trackNotes.some(
+        (note) =>
+          note.midi === midi &&
+          (isHeld || floorMod(step - note.startStep, loopSteps) < note.lengthSteps),
+      );
       assert(
         step >= 0 && isUnmuted && isCovered,
         `track ${track.index} added ${midi} at step ${step}`,
