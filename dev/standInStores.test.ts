@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { getScaleDegree } from '@/src/music/modes';
 import { isPlayablePitch } from '@/src/music/pitchLayouts';
 import { launchManager } from '@/test/sessionManagerHarness';

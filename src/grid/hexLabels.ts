@@ -8,8 +8,8 @@ import { GLYPH_HEIGHT, LABEL_GLYPHS } from './labelGlyphs';
 const LETTER_HEIGHT = 172;
 const ACCIDENTAL_HEIGHT = 164;
 const OCTAVE_HEIGHT = 132;
-const GLYPH_GAP = 54;
-export const LABEL_STROKE_WIDTH = 25;
+const GLYPH_GAP = 56;
+export const LABEL_STROKE_WIDTH = 27;
 
 const MIDI_NOTE_COUNT = 128;
 

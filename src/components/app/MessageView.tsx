@@ -46,6 +46,6 @@ export function MessageView({ testID, icon, title, message, action }: MessageVie
 const styles = StyleSheet.create({
   view: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
   badges: { flexDirection: 'row', alignItems: 'center', marginBottom: 6 },
-  text: { maxWidth: 400, textAlign: 'center' },
+  text: { maxWidth: 480, textAlign: 'center' },
   action: { minWidth: 140, marginTop: 10 },
 });

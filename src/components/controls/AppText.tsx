@@ -4,6 +4,8 @@ import { Text, type TextProps } from 'react-native';
 import { TEXT_STYLES, type TextVariant } from '@/src/theme/typography';
 import { useTheme } from '@/src/theme/useTheme';
 
+export const MAX_FONT_SCALE = 1.6;
+
 interface AppTextProps extends TextProps {
   variant: TextVariant;
   color?: string;
@@ -14,7 +16,7 @@ export function AppText({ variant, color, style, ...textProps }: AppTextProps): 
   const colors = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: color ?? colors.text }, style]}
       {...textProps}
     />

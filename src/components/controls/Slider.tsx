@@ -60,7 +60,7 @@ export function Slider({
   useEffect(() => handleDragEnd, [handleDragEnd]);
 
   const gesture = useMemo(() => {
-    const followTouch = ({ x, pointerType }: { x: number; pointerType: PointerType }): void => {
+    const followTouch = (x: number, pointerType: PointerType): void => {
       'worklet';
       if (pointerType === PointerType.KEY || widthPt.get() === 0) return;
       const touchPosition = (x / gestureScale - THUMB_PT / 2) / (widthPt.get() - THUMB_PT);
@@ -68,12 +68,14 @@ export function Slider({
       dragValue?.set(touchValue);
       scheduleOnRN(handleChange, touchValue);
     };
+    // The lift counts too: on web, the move that leaves the control's box is not reported.
     return Gesture.Pan()
       .minDistance(0)
       .maxPointers(1)
       .simultaneousWithExternalGesture(...gridGestures)
-      .onBegin(followTouch)
-      .onUpdate(followTouch)
+      .onBegin((event) => followTouch(event.x, event.pointerType))
+      .onUpdate((event) => followTouch(event.x, event.pointerType))
+      .onTouchesUp((event) => followTouch(event.changedTouches[0].x, event.pointerType))
       .onFinalize(() => scheduleOnRN(handleDragEnd));
   }, [dragValue, gestureScale, gridGestures, handleChange, handleDragEnd, range, widthPt]);
 

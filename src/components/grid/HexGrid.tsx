@@ -67,7 +67,7 @@ export const HexGrid = memo(function HexGrid({
   });
 
   return (
-    <GestureDetector gesture={touches.gesture}>
+    <GestureDetector gesture={touches.gesture} enableContextMenu={false}>
       <View
         testID="hex-grid"
         accessible
@@ -79,7 +79,7 @@ export const HexGrid = memo(function HexGrid({
         <Animated.View style={[styles.origin, cameraStyle]}>
           <VisibleTiles camera={camera} viewport={viewport} />
           <UnisonOffsetsProvider height={viewport.height}>
-            <View testID="touch-highlights" collapsable={false}>
+            <View collapsable={false}>
               <TouchHighlights camera={camera} pressedNotes={touches.pressedNotes} />
             </View>
             <LatchedNotes />

@@ -14,7 +14,7 @@ import { useTheme } from '@/src/theme/useTheme';
 import { getHexTransform, HEX_FACE_PATH, HexCanvas, LABEL_PATH_PROPS } from './HexCanvas';
 import { Unisons } from './Unisons';
 
-const ARP_RING_PATH = `M0 0${buildHexOutline(0.8)}`;
+const ARP_RING_PATH = `M0 0${buildHexOutline(0.74)}`;
 const DOT_SIZE_PT = 15;
 // One position per track along the lower edges of an overlay hex, so that no dot hides another.
 const DOT_CENTERS = [
@@ -57,17 +57,19 @@ export function LatchedNotes(): ReactNode {
 }
 
 export function ArpRing(): ReactNode {
-  const colors = useTheme();
+  const { pressedLabel, tonicOutline } = useTheme().grid;
   const midi = useAppSelector((state) => state.notes.soundingArpNote?.midi);
-  // Two strokes, so that the ring shows on pressed and unpressed hexes alike.
+  const isHeld = useAppSelector((state) =>
+    selectHeldPitches(state).some((pitch) => pitch === midi),
+  );
+  const color = isHeld ? pressedLabel : tonicOutline;
   const ring = useMemo(
     () => (
       <HexCanvas>
-        <Path d={ARP_RING_PATH} fill="none" stroke={colors.background} strokeWidth={110} />
-        <Path d={ARP_RING_PATH} fill="none" stroke={colors.text} strokeWidth={55} />
+        <Path d={ARP_RING_PATH} fill="none" stroke={color} strokeWidth={55} />
       </HexCanvas>
     ),
-    [colors],
+    [color],
   );
   return (
     <View style={{ opacity: midi === undefined ? 0 : 1 }}>

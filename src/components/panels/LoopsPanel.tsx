@@ -42,6 +42,22 @@ function ClickToggles(): ReactNode {
   );
 }
 
+function TempoRow(): ReactNode {
+  const colors = useTheme();
+  const tempoBpm = useAppSelector((state) => selectSession(state).tempoBpm);
+  return (
+    <View style={[styles.row, styles.tempoRow]}>
+      <ControlText variant="label" color={colors.secondaryText}>
+        Tempo
+      </ControlText>
+      <TempoSlider style={styles.flexible} />
+      <ControlText variant="value" style={styles.tempoValue}>
+        {tempoBpm}
+      </ControlText>
+    </View>
+  );
+}
+
 export function LoopsPanel(): ReactNode {
   const colors = useTheme();
   const dispatch = useAppDispatch();
@@ -55,7 +71,7 @@ export function LoopsPanel(): ReactNode {
       {TRACK_INDICES.map((trackIndex) => (
         <TrackRow key={trackIndex} trackIndex={trackIndex} />
       ))}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.settings, { borderColor: colors.outline }]}>
         <ControlText variant="label" color={colors.secondaryText}>
           Bars
         </ControlText>
@@ -68,10 +84,10 @@ export function LoopsPanel(): ReactNode {
           onSelect={(value) => dispatch(changeLoopBars(value))}
           style={styles.loopBars}
         />
-        <TempoSlider hasCaption style={styles.tempo} />
+        <TempoRow />
       </View>
       <View style={styles.row}>
-        <ControlText variant="label" color={colors.secondaryText} style={styles.hint}>
+        <ControlText variant="label" color={colors.secondaryText} style={styles.flexible}>
           {isLocked ? 'Clear loops to change length.' : 'Pick a track, tap Record and play.'}
         </ControlText>
         <Button
@@ -105,7 +121,10 @@ const styles = StyleSheet.create({
   toggles: { flexDirection: 'row', gap: 18, marginRight: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   loopBars: { width: 184 },
-  tempo: { flex: 1, marginLeft: 12 },
-  hint: { flex: 1 },
+  // The divider takes no height: the smallest phone has room for exactly seven rows.
+  settings: { marginTop: -1, borderTopWidth: 1 },
+  tempoRow: { flex: 1, marginLeft: 10 },
+  tempoValue: { width: 26, textAlign: 'right' },
+  flexible: { flex: 1 },
   clearAll: { marginRight: -10 },
 });

@@ -7,20 +7,12 @@ import { selectSession } from '@/src/state/selectors';
 import { sessionActions } from '@/src/state/sessionSlice';
 
 import { Slider } from '../controls/Slider';
-import { SliderField } from '../controls/SliderField';
 
-export function TempoSlider({
-  hasCaption,
-  style,
-}: {
-  hasCaption?: boolean;
-  style?: StyleProp<ViewStyle>;
-}): ReactNode {
+export function TempoSlider({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const dispatch = useAppDispatch();
   const tempoBpm = useAppSelector((state) => selectSession(state).tempoBpm);
-  const SliderComponent = hasCaption ? SliderField : Slider;
   return (
-    <SliderComponent
+    <Slider
       testID="tempo-slider"
       label="Tempo"
       value={tempoBpm}

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    marginVertical: 3,
+    marginVertical: 4,
     marginLeft: 10,
     borderRadius: 7,
     overflow: 'hidden',

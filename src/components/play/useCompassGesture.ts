@@ -1,5 +1,10 @@
 import { use, useMemo, useRef } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type GestureTouchEvent,
+  type PanGesture,
+  type TouchData,
+} from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -49,48 +54,53 @@ export function useCompassGesture(onTap: () => void): CompassGesture {
     store.dispatch(panGrid({ q, r }, startOffset.current)),
   );
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .minDistance(0)
-        .maxPointers(1)
-        .simultaneousWithExternalGesture(...gridGestures)
-        .onBegin(({ absoluteX, absoluteY }) => {
-          drag.set({ startX: absoluteX, startY: absoluteY, stepsQ: 0, stepsR: 0, isTap: true });
-          scheduleOnRN(handleBegin);
-        })
-        // Absolute positions, because `translationX` omits the movement before activation.
-        .onUpdate(({ absoluteX, absoluteY }) => {
-          const previous = drag.get();
-          if (!previous) return;
-          const deltaX = (absoluteX - previous.startX) / scale;
-          const deltaY = (absoluteY - previous.startY) / scale;
-          const distance = Math.hypot(deltaX, deltaY);
-          const knobRatio = Math.min(1, KNOB_TRAVEL_PT / distance);
-          knobX.set(deltaX * knobRatio);
-          knobY.set(deltaY * knobRatio);
-          const stepsQ = getCompassSteps(deltaX);
-          const stepsR = getCompassSteps(-deltaY);
-          drag.set({
-            ...previous,
-            stepsQ,
-            stepsR,
-            isTap: previous.isTap && distance < TAP_LIMIT_PT,
-          });
-          if (stepsQ !== previous.stepsQ || stepsR !== previous.stepsR)
-            scheduleOnRN(handleSteps, stepsQ, stepsR);
-        })
-        // A pan that never moved fails, as a cancelled one does, so only the lift identifies a tap.
-        .onTouchesUp(() => {
-          if (drag.get()?.isTap) scheduleOnRN(handleTap);
-          drag.set(null);
-        })
-        .onFinalize(() => {
-          knobX.set(withSpring(0, KNOB_SPRING));
-          knobY.set(withSpring(0, KNOB_SPRING));
-        }),
-    [drag, gridGestures, handleBegin, handleSteps, handleTap, knobX, knobY, scale],
-  );
+  const gesture = useMemo(() => {
+    // Absolute positions, because `translationX` omits the movement before activation.
+    const followTouch = ({
+      absoluteX,
+      absoluteY,
+    }: Pick<TouchData, 'absoluteX' | 'absoluteY'>): void => {
+      'worklet';
+      const previous = drag.get();
+      if (!previous) return;
+      const deltaX = (absoluteX - previous.startX) / scale;
+      const deltaY = (absoluteY - previous.startY) / scale;
+      const distance = Math.hypot(deltaX, deltaY);
+      const knobRatio = Math.min(1, KNOB_TRAVEL_PT / distance);
+      knobX.set(deltaX * knobRatio);
+      knobY.set(deltaY * knobRatio);
+      const stepsQ = getCompassSteps(deltaX);
+      const stepsR = getCompassSteps(-deltaY);
+      drag.set({ ...previous, stepsQ, stepsR, isTap: previous.isTap && distance < TAP_LIMIT_PT });
+      if (stepsQ !== previous.stepsQ || stepsR !== previous.stepsR) {
+        scheduleOnRN(handleSteps, stepsQ, stepsR);
+      }
+    };
+    // A pan that never moved fails, as a cancelled one does, so only the lift identifies a tap.
+    const handleLift = ({ changedTouches }: GestureTouchEvent): void => {
+      'worklet';
+      // On web, the move that leaves the control's box is not reported.
+      followTouch(changedTouches[0]);
+      if (drag.get()?.isTap) scheduleOnRN(handleTap);
+      drag.set(null);
+    };
+    return Gesture.Pan()
+      .minDistance(0)
+      .maxPointers(1)
+      .simultaneousWithExternalGesture(...gridGestures)
+      .onBegin(({ absoluteX, absoluteY }) => {
+        'worklet';
+        drag.set({ startX: absoluteX, startY: absoluteY, stepsQ: 0, stepsR: 0, isTap: true });
+        scheduleOnRN(handleBegin);
+      })
+      .onUpdate(followTouch)
+      .onTouchesUp(handleLift)
+      .onFinalize(() => {
+        'worklet';
+        knobX.set(withSpring(0, KNOB_SPRING));
+        knobY.set(withSpring(0, KNOB_SPRING));
+      });
+  }, [drag, gridGestures, handleBegin, handleSteps, handleTap, knobX, knobY, scale]);
 
   return { gesture, knobX, knobY };
 }

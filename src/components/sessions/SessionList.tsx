@@ -1,22 +1,20 @@
-import { type ComponentProps, type ReactNode, useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { clampValue } from '@/src/music/math';
 import type { SessionPage } from '@/src/session/sessionSummaries';
 import { RADII } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { useFrame } from '../app/FrameContext';
+import { MAX_FONT_SCALE } from '../controls/AppText';
 import { SessionRow } from './SessionRow';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
+const ROW_HEIGHT_PT = 72;
 
 interface SessionListProps
   extends SessionPage, Pick<ComponentProps<typeof SessionRow>, 'onOpen' | 'onOpenMenu'> {
   onEndReached: () => void;
-}
-
-function RowSeparator(): ReactNode {
-  return <View style={[styles.separator, { backgroundColor: useTheme().divider }]} />;
 }
 
 export function SessionList({
@@ -27,23 +25,32 @@ export function SessionList({
 }: SessionListProps): ReactNode {
   const colors = useTheme();
   const { insets } = useFrame();
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      setVisibleIds(viewableItems.map(({ key }) => key)),
-    [],
-  );
+  const { fontScale } = useWindowDimensions();
+  const rowHeight = Math.round(ROW_HEIGHT_PT * clampValue(fontScale, 1, MAX_FONT_SCALE));
+  // Not `onViewableItemsChanged`: on web it stays silent if the rows are measured before the list.
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
+  const lastVisibleIndex = firstVisibleIndex + Math.ceil(listHeight / rowHeight);
   return (
     <FlatList
       testID="session-list"
       data={summaries}
-      extraData={visibleIds}
-      renderItem={({ item }) => (
-        <SessionRow {...item} {...rowHandlers} isVisible={visibleIds.includes(item.id)} />
+      renderItem={({ item, index }) => (
+        <View style={{ height: rowHeight }}>
+          {index > 0 && <View style={[styles.separator, { backgroundColor: colors.outline }]} />}
+          <SessionRow
+            {...item}
+            {...rowHandlers}
+            isVisible={index >= firstVisibleIndex && index <= lastVisibleIndex}
+          />
+        </View>
       )}
-      ItemSeparatorComponent={RowSeparator}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={handleViewableItemsChanged}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) =>
+        setFirstVisibleIndex(Math.floor(nativeEvent.contentOffset.y / rowHeight))
+      }
+      scrollEventThrottle={50}
       onEndReached={hasMore ? onEndReached : undefined}
       onEndReachedThreshold={0.5}
       windowSize={5}
@@ -57,5 +64,5 @@ export function SessionList({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, borderRadius: RADII.list },
-  separator: { height: StyleSheet.hairlineWidth, marginLeft: 14 },
+  separator: { height: 1, marginLeft: 14 },
 });

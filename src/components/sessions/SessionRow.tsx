@@ -96,13 +96,13 @@ export const SessionRow = memo(function SessionRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   target: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingVertical: 11,
+    alignSelf: 'stretch',
     paddingLeft: 14,
     paddingRight: 8,
   },
