@@ -58,11 +58,16 @@ export class ParamWriter {
     }
     const points = this.getTargetPoints(curve, earliestTime);
     const reusedCount = countReusablePoints(this.pendingPoints, points);
+    const newPoints = points.slice(reusedCount);
+    const { value: heldValue } = this.pendingPoints[reusedCount - 1] ?? this.anchor;
+    const isHeld = this.pendingPoints.slice(reusedCount).every(({ value }) => value === heldValue);
+    if (newPoints.length === 0 && isHeld) return;
+
     const [firstCancelled] = this.pendingPoints.splice(reusedCount);
     if (firstCancelled) this.cancelFromPoint(firstCancelled, earliestTime);
-    for (const point of points.slice(reusedCount)) this.appendPoint(point, earliestTime);
+    for (const point of newPoints) this.appendPoint(point, earliestTime);
     // A cancellation that arrives after the onset would remove only the end of the note.
-    if (firstCancelled && reusedCount === points.length && this.getLastPoint().value === 0) {
+    if (newPoints.length === 0 && heldValue === 0) {
       this.appendPoint({ time: firstCancelled.time, value: 0, isStep: true }, earliestTime);
     }
   }

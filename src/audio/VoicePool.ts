@@ -7,7 +7,7 @@ import type { RenderClock } from './RenderClock';
 import type { SynthSettings } from './settings';
 import { Timeout } from './Timeout';
 import { createVoice, setEndTime, setVoicePatch, type Voice } from './voice';
-import { allocateVoices, getStopTime, isAudible } from './voiceAllocator';
+import { allocateVoices, FADE_SECONDS, getStopTime, isAudible } from './voiceAllocator';
 import type { VoiceSlot } from './VoiceSlot';
 
 /** A voice takes at most 6 events of an AudioParam, whose native queue holds 64. */
@@ -118,9 +118,11 @@ export class VoicePool {
     this.voices = this.voices.filter((voice) => getStopTime(voice) > renderedTime);
     this.staleTimes.forEach((staleTime, slotIndex) => {
       if (staleTime >= earliestTime) return;
+      // The stale automation can still be sounding, so it needs time to fade.
+      const restartTime = earliestTime + FADE_SECONDS;
       for (const voice of this.getSlotVoices(slotIndex)) {
-        if (voice.onsetTime < staleTime || voice.onsetTime >= earliestTime) continue;
-        voice.onsetTime = Math.min(earliestTime, getStopTime(voice));
+        if (voice.onsetTime < staleTime || voice.onsetTime >= restartTime) continue;
+        voice.onsetTime = Math.min(restartTime, getStopTime(voice));
       }
       this.writeSlots([slotIndex], earliestTime);
     });

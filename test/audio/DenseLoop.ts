@@ -1,9 +1,9 @@
+import { LOOKAHEAD_SECONDS } from '@/src/sequencer/Scheduler';
 import { TRACK_INDICES } from '@/src/session/model';
 
 import { type EngineHarness, listPitches } from './EngineHarness';
 
 export const STEP_SECONDS = 60 / 240 / 4;
-const LOOKAHEAD_SECONDS = 0.25;
 const FIRST_STEP_TIME = 0.1;
 
 /** Consecutive steps share no pitch, so that every note steals a voice. */
