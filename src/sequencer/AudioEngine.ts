@@ -1,6 +1,6 @@
 import type { PatchParameters, TrackIndex } from '@/src/session/model';
 
-/** Who plays a note. A track index routes the note through that track's bus. */
+/** Who plays a note. A track index applies that track's gain to the note. */
 export type NoteSource = 'touch' | 'arpeggio' | TrackIndex;
 
 /** Identifies one note-on. Never reused; calls with the id of a finished note do nothing. */
@@ -18,7 +18,8 @@ export interface NoteRequest {
 
 /**
  * All times are seconds on the audio clock. No method throws when the audio device is
- * unavailable: the engine is silent instead.
+ * unavailable: the engine is silent instead. A non-finite note, click or setting value throws a
+ * RangeError. Every note is held for at least 30 ms before its release.
  */
 export interface AudioEngine {
   /**
