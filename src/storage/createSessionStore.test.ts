@@ -198,3 +198,21 @@ describe('failed reads', () => {
     expect(await listNames(store)).toEqual(['Session 2', 'Session 1']);
   });
 });
+
+test('a save keeps the version that another store wrote since the load, as one copy', async () => {
+  const { storage, store } = await createPopulatedStore();
+  const staleSession = await store.load('id-1');
+  const otherVersion = {
+    ...appendLayer(staleSession, 1, [[8, 2, 67]]),
+    updatedAt: '2028-01-01T00:00:00.000Z',
+  };
+  await createSessionStore(storage).save(otherVersion);
+
+  await store.save({ ...staleSession, tempoBpm: 90, updatedAt: '2028-01-02T00:00:00.000Z' });
+  await store.save({ ...staleSession, tempoBpm: 91, updatedAt: '2028-01-03T00:00:00.000Z' });
+
+  expect(await listNames(store)).toEqual(['Session 1', 'Session 1 copy', 'Session 2']);
+  const copy = await store.load((await store.list(0)).summaries[1].id);
+  expect(copy.tracks[1].layers).toEqual(otherVersion.tracks[1].layers);
+  expect((await store.load('id-1')).tempoBpm).toBe(91);
+});

@@ -1,4 +1,8 @@
+import { v5 as deriveUuid } from 'uuid';
+
 import type { Session } from '@/src/session/model';
+import { copySession } from '@/src/session/sessionContent';
+import { createDuplicateName } from '@/src/session/sessionNames';
 import {
   isMissingSessionError,
   SessionLoadError,
@@ -19,34 +23,51 @@ interface StoredSession {
 export function createSessionStore(storage: KeyValueStorage): SessionStore {
   const enqueueTask = createSerialQueue();
   const index = createSessionIndex(storage);
-  // Saves of the session that was last read or written need no read before the write.
+  // Lets the read before each autosave skip decoding.
   let lastAccessed: StoredSession | null = null;
+  // The `updatedAt` of each session as the caller last loaded or saved it.
+  const knownVersions = new Map<string, string>();
 
   async function readSession(id: string): Promise<StoredSession> {
-    lastAccessed = null;
     const value = await storage.getItem(getSessionKey(id)).catch((error: unknown) => {
       throw new SessionLoadError(id, 'readFailed', error);
     });
     if (value === null) throw new SessionLoadError(id, 'missing');
-    lastAccessed = { session: decodeSession(id, value), value };
+    if (lastAccessed?.value !== value || lastAccessed.session.id !== id) {
+      lastAccessed = { session: decodeSession(id, value), value };
+    }
     return lastAccessed;
   }
 
   /** Null for a new `id`. Rejects if the stored value must not be overwritten. */
-  async function readReplaceableValue(id: string): Promise<string | null> {
-    if (lastAccessed?.session.id === id) return lastAccessed.value;
-    try {
-      return (await readSession(id)).value;
-    } catch (error) {
+  function readReplaceableSession(id: string): Promise<StoredSession | null> {
+    return readSession(id).catch((error: unknown) => {
       if (isMissingSessionError(error)) return null;
       throw error;
-    }
+    });
   }
 
-  async function writeSession(session: Session): Promise<void> {
+  /** Keeps a version that another browser tab saved. Its id is derived, so a retry adds no copy. */
+  async function saveConflictCopy(session: Session): Promise<void> {
+    const names = (await index.getSummaries()).map(({ name }) => name);
+    const id = deriveUuid(`${session.id}/${session.updatedAt}`, deriveUuid.URL);
+    const name = createDuplicateName(session.name, names);
+    await saveSession(copySession(session, { id, name, createdAt: session.updatedAt }));
+  }
+
+  async function saveSession(session: Session): Promise<void> {
+    const stored = await readReplaceableSession(session.id);
+    const knownVersion = knownVersions.get(session.id);
+    if (stored && knownVersion && stored.session.updatedAt !== knownVersion) {
+      await saveConflictCopy(stored.session);
+    }
+    await writeSession(session, stored?.value ?? null);
+    knownVersions.set(session.id, session.updatedAt);
+  }
+
+  async function writeSession(session: Session, previousValue: string | null): Promise<void> {
     const key = getSessionKey(session.id);
     const value = encodeSession(session);
-    const previousValue = await readReplaceableValue(session.id);
     try {
       await storage.setItem(key, value);
     } catch (error) {
@@ -66,13 +87,17 @@ export function createSessionStore(storage: KeyValueStorage): SessionStore {
     load: (id) =>
       enqueueTask(async () => {
         const { session } = await readSession(id);
+        knownVersions.set(id, session.updatedAt);
         // A crash between the session write and the index write leaves a stale entry.
         await index.setSummary(summarizeSession(session));
         return session;
       }),
-    save: (session) => enqueueTask(() => writeSession(session)),
+    save: (session) => enqueueTask(() => saveSession(session)),
     rename: (id, name) =>
-      enqueueTask(async () => writeSession({ ...(await readSession(id)).session, name })),
+      enqueueTask(async () => {
+        const { session, value } = await readSession(id);
+        await writeSession({ ...session, name }, value);
+      }),
     delete: (id) =>
       enqueueTask(async () => {
         lastAccessed = null;

@@ -175,10 +175,8 @@ test.describe('after a render error', () => {
   test('audio stops, the pass is saved and Reload restores the app', async ({ app, page }) => {
     await app.launchApp(buildSession({ loopBars: 8, tempoBpm: 40, trackNotes: [[[0, 128, 60]]] }));
     await page.evaluate(() => {
-      Object.defineProperty(Date.prototype, 'toLocaleTimeString', {
-        get() {
-          throw new Error('Simulated render failure');
-        },
+      Reflect.set(Date.prototype, 'toLocaleTimeString', () => {
+        throw new Error('Simulated render failure');
       });
     });
     await app.tapControls('record-button', 'hex-grid', 'sessions-button');
