@@ -58,17 +58,13 @@ export class ParamWriter {
     }
     const points = this.getTargetPoints(curve, earliestTime);
     const reusedCount = countReusablePoints(this.pendingPoints, points);
-    const newPoints = points.slice(reusedCount);
-    const { value: heldValue } = this.pendingPoints[reusedCount - 1] ?? this.anchor;
-    const isHeld = this.pendingPoints.slice(reusedCount).every(({ value }) => value === heldValue);
-    if (newPoints.length === 0 && isHeld) return;
-
-    const [firstCancelled] = this.pendingPoints.splice(reusedCount);
-    if (firstCancelled) this.cancelFromPoint(firstCancelled, earliestTime);
-    for (const point of newPoints) this.appendPoint(point, earliestTime);
-    // A cancellation that arrives after the onset would remove only the end of the note.
-    if (newPoints.length === 0 && heldValue === 0) {
-      this.appendPoint({ time: firstCancelled.time, value: 0, isStep: true }, earliestTime);
+    if (reusedCount === points.length) {
+      this.holdAfterPoints(reusedCount, earliestTime);
+      return;
+    }
+    if (reusedCount < this.pendingPoints.length) this.cancelPoints(reusedCount, earliestTime);
+    for (let index = reusedCount; index < points.length; index++) {
+      this.appendPoint(points[index], earliestTime);
     }
   }
 
@@ -102,10 +98,21 @@ export class ParamWriter {
     return this.pendingPoints.at(-1) ?? this.anchor;
   }
 
-  private cancelFromPoint(firstCancelled: CurvePoint, earliestTime: number): void {
-    const followsAnchor = this.pendingPoints.length === 0;
+  /** Makes the param constant after the first `pointCount` pending points. */
+  private holdAfterPoints(pointCount: number, earliestTime: number): void {
+    const { value } = pointCount > 0 ? this.pendingPoints[pointCount - 1] : this.anchor;
+    const surplusPoints = this.pendingPoints.slice(pointCount);
+    if (surplusPoints.every((point) => point.value === value)) return;
+    this.cancelPoints(pointCount, earliestTime);
+    // A cancellation that arrives after the onset would remove only the end of the note.
+    if (value === 0)
+      this.appendPoint({ time: surplusPoints[0].time, value, isStep: true }, earliestTime);
+  }
+
+  private cancelPoints(fromIndex: number, earliestTime: number): void {
+    const firstCancelled = this.pendingPoints.splice(fromIndex)[0];
     const isRampRunning = this.anchor.time < earliestTime && isRamp(this.anchor, firstCancelled);
-    if (followsAnchor && (isRampRunning || firstCancelled.time === this.anchor.time)) {
+    if (fromIndex === 0 && (isRampRunning || firstCancelled.time === this.anchor.time)) {
       const value = isRampRunning
         ? getCurveValue([this.anchor, firstCancelled], earliestTime)
         : this.anchor.value;

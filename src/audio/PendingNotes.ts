@@ -40,6 +40,7 @@ export class PendingNotes {
 
   /** Empties the queue, and returns the held notes and the recent taps. */
   takeNotes(): PendingNote[] {
+    if (this.notes.length === 0) return [];
     const minReleaseTimeMs = this.clock.getTimeMs() - MAX_TAP_AGE_MS;
     return this.notes.splice(0).filter((note) => note.releaseTimeMs >= minReleaseTimeMs);
   }

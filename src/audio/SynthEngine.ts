@@ -144,9 +144,11 @@ export class SynthEngine implements AudioEngine {
   }
 
   private startNote(graph: SynthGraph, noteId: NoteId, request: NoteRequest): void {
-    const { startTime, endTime = Infinity } = request;
+    const { source, midi, velocity, startTime, endTime = Infinity } = request;
     graph.voicePool.startNote(noteId, {
-      ...request,
+      source,
+      midi,
+      velocity,
       startTime: startTime === undefined ? undefined : this.getContextTime(startTime),
       endTime: this.getContextTime(endTime),
     });

@@ -11,10 +11,16 @@ export type Curve = readonly CurvePoint[];
 /** Duration of the ramp to a changed setting. */
 export const SMOOTHING_SECONDS = 0.03;
 
+function countPointsUpTo(curve: Curve, time: number): number {
+  let count = 0;
+  while (count < curve.length && curve[count].time <= time) count++;
+  return count;
+}
+
 export function getCurveValue(curve: Curve, time: number): number {
-  const nextIndex = curve.findIndex((point) => point.time > time);
+  const nextIndex = countPointsUpTo(curve, time);
   if (nextIndex === 0) return curve[0].value;
-  if (nextIndex === -1) return curve[curve.length - 1].value;
+  if (nextIndex === curve.length) return curve[curve.length - 1].value;
   const previous = curve[nextIndex - 1];
   const next = curve[nextIndex];
   const progress = next.isStep ? 0 : (time - previous.time) / (next.time - previous.time);
@@ -23,8 +29,11 @@ export function getCurveValue(curve: Curve, time: number): number {
 
 /** Replaces the points up to `time` with one point at `time`. */
 export function trimCurveStart(curve: Curve, time: number, isStep: boolean): Curve {
-  const laterPoints = curve.filter((point) => point.time > time);
-  return [{ time, value: getCurveValue(curve, time), isStep }, ...laterPoints];
+  const trimmed: CurvePoint[] = [{ time, value: getCurveValue(curve, time), isStep }];
+  for (let index = countPointsUpTo(curve, time); index < curve.length; index++) {
+    trimmed.push(curve[index]);
+  }
+  return trimmed;
 }
 
 /** Replaces the points from `time` onwards with one point at `time`, unless it is Infinity. */

@@ -9,6 +9,8 @@ export const FADE_SECONDS = 0.005;
 
 export const NO_SLOT = -1;
 
+const INITIAL_FREE_TIMES: readonly number[] = Array.from({ length: SLOT_COUNT }, () => -Infinity);
+
 /** Times are seconds on the context's clock, and Infinity for an event that is not planned. */
 export interface AllocatedVoice {
   readonly source: NoteSource;
@@ -53,7 +55,11 @@ function findStolenVoice(
  * Prefers the current slot of `voice`, then a slot that no later voice has reserved, because a
  * moved voice has to be written again. Among equals, the slot that has been free longest wins.
  */
-function selectSlot(voice: AllocatedVoice, freeTimes: number[], isReserved: boolean[]): number {
+function selectSlot(
+  voice: AllocatedVoice,
+  freeTimes: number[],
+  reservedSlots: Set<number>,
+): number {
   const { slotIndex, startTime } = voice;
   if (slotIndex !== NO_SLOT && freeTimes[slotIndex] <= startTime) return slotIndex;
   let firstFree = 0;
@@ -61,9 +67,8 @@ function selectSlot(voice: AllocatedVoice, freeTimes: number[], isReserved: bool
   for (let index = 0; index < SLOT_COUNT; index++) {
     const freeTime = freeTimes[index];
     if (freeTime < freeTimes[firstFree]) firstFree = index;
-    if (isReserved[index] || freeTime > startTime) continue;
-    if (firstUnreserved === NO_SLOT || freeTime < freeTimes[firstUnreserved])
-      firstUnreserved = index;
+    if (firstUnreserved !== NO_SLOT && freeTime >= freeTimes[firstUnreserved]) continue;
+    if (freeTime <= startTime && !reservedSlots.has(index)) firstUnreserved = index;
   }
   return firstUnreserved === NO_SLOT ? firstFree : firstUnreserved;
 }
@@ -78,12 +83,11 @@ function selectSlot(voice: AllocatedVoice, freeTimes: number[], isReserved: bool
 export function allocateVoices(voices: readonly AllocatedVoice[], fromTime: number): Set<number> {
   const changedSlots = new Set<number>();
   const previousStealTimes = voices.map((voice) => voice.stealTime);
-  const freeTimes = new Array<number>(SLOT_COUNT).fill(0);
-  const isReserved = new Array<boolean>(SLOT_COUNT).fill(false);
+  const freeTimes = INITIAL_FREE_TIMES.slice();
+  const reservedSlots = new Set<number>();
   for (const voice of voices) {
     if (voice.stealTime >= fromTime) voice.stealTime = Infinity;
-    if (voice.startTime >= fromTime && voice.slotIndex !== NO_SLOT)
-      isReserved[voice.slotIndex] = true;
+    if (voice.startTime >= fromTime) reservedSlots.add(voice.slotIndex);
   }
 
   let soundingVoices: AllocatedVoice[] = [];
@@ -95,7 +99,7 @@ export function allocateVoices(voices: readonly AllocatedVoice[], fromTime: numb
         stolenVoice.stealTime = voice.startTime;
         freeTimes[stolenVoice.slotIndex] = getStopTime(stolenVoice);
       }
-      const slotIndex = selectSlot(voice, freeTimes, isReserved);
+      const slotIndex = selectSlot(voice, freeTimes, reservedSlots);
       const onsetTime = Math.max(voice.startTime, freeTimes[slotIndex]);
       if (slotIndex !== voice.slotIndex || onsetTime !== voice.onsetTime) {
         changedSlots.add(slotIndex).add(voice.slotIndex);
