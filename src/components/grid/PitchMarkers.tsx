@@ -8,7 +8,12 @@ import { buildHexOutline } from '@/src/grid/hexPath';
 import { findHexForPitch } from '@/src/music/pitchLayouts';
 import type { TrackIndex } from '@/src/session/model';
 import { useAppSelector } from '@/src/state/hooks';
-import { selectHeldPitches, selectHexLabels, selectSession, selectTuning } from '@/src/state/selectors';
+import {
+  selectHeldPitches,
+  selectHexLabels,
+  selectSession,
+  selectTuning,
+} from '@/src/state/selectors';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { getHexTransform, HEX_FACE_PATH, HexCanvas, LABEL_PATH_PROPS } from './HexCanvas';
