@@ -52,7 +52,7 @@ export function GridTiles({ range, ...content }: TileContent & { range: TileRang
     <View
       testID="grid-tiles"
       key={drawnSizePt}
-      style={{ transform: [{ scale: OVERLAY_HEX_PT / drawnSizePt }] }}
+      style={[styles.tiles, { transform: [{ scale: OVERLAY_HEX_PT / drawnSizePt }] }]}
     >
       {listTiles(range, getHexesPerTileSide(drawnSizePt)).map((tile) => (
         <GridTile key={`${tile.column},${tile.row}`} {...tile} {...content} />
@@ -62,6 +62,7 @@ export function GridTiles({ range, ...content }: TileContent & { range: TileRang
 }
 
 const styles = StyleSheet.create({
-  // willChange gives a tile its own bitmap in a browser, as every Svg has on iOS.
-  tile: { position: 'absolute', willChange: 'transform' },
+  // In a browser, willChange keeps the drawn tiles as a bitmap, as iOS does for every Svg.
+  tiles: { willChange: 'transform' },
+  tile: { position: 'absolute' },
 });

@@ -22,6 +22,8 @@ import { VisibleTiles } from './VisibleTiles';
 
 // `findHexForPitch` anchors a marker up to three rows from the centre.
 const ANCHOR_ROW_RADIUS = 3;
+// Every marker renders when the radius changes, so a zoom changes it in coarse steps.
+const ROW_RADIUS_STEP = 5;
 
 function UnisonOffsetsProvider({
   height,
@@ -31,9 +33,10 @@ function UnisonOffsetsProvider({
   children: ReactNode;
 }): ReactNode {
   const layout = useAppSelector((state) => selectSession(state).layout);
-  const rowRadius = useAppSelector((state) =>
-    Math.ceil(height / 2 / (selectSession(state).hexSizePt * ROW_SPACING)),
-  );
+  const rowRadius = useAppSelector((state) => {
+    const exactRadius = height / 2 / (selectSession(state).hexSizePt * ROW_SPACING);
+    return Math.ceil(exactRadius / ROW_RADIUS_STEP) * ROW_RADIUS_STEP;
+  });
   const offsets = useMemo(
     () => getUnisonOffsets(layout, rowRadius + ANCHOR_ROW_RADIUS),
     [layout, rowRadius],
