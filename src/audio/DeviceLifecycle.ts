@@ -6,6 +6,8 @@ import { Timeout } from './Timeout';
 
 /** Lets the final fade render before rendering stops. */
 const SUSPEND_DELAY_MS = 80;
+/** During a phone call every resume fails, and a new context per note would stall the JS thread. */
+const MIN_GRAPH_LIFETIME_MS = 2000;
 
 interface LifecycleDelegate {
   buildGraph(device: AudioDevice): SynthGraph;
@@ -27,12 +29,13 @@ export class DeviceLifecycle {
   private isStarted = false;
   /** The context reports `running` until its `suspend()` settles. */
   private isSuspending = false;
+  private graphCreationMs = 0;
   private readonly suspension: Timeout;
 
   constructor(
     private readonly openDevice: OpenAudioDevice,
     private readonly delegate: LifecycleDelegate,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     this.suspension = new Timeout(clock, SUSPEND_DELAY_MS, () => void this.suspendContext());
   }
@@ -75,6 +78,7 @@ export class DeviceLifecycle {
         },
       });
       this.graph = this.delegate.buildGraph(device);
+      this.graphCreationMs = this.clock.getTimeMs();
       void this.resumeGraph(this.graph);
     } catch (error) {
       logFailure(error);
@@ -89,6 +93,7 @@ export class DeviceLifecycle {
     } catch (error) {
       if (graph !== this.graph) return;
       logFailure(error);
+      if (this.clock.getTimeMs() - this.graphCreationMs < MIN_GRAPH_LIFETIME_MS) return;
       graph.stopAll();
       this.graph = undefined;
       this.timeOffset += graph.device.context.currentTime;

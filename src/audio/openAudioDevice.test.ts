@@ -43,6 +43,7 @@ test('opening configures a playback session with a 5 ms buffer', () => {
   expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith({
     iosCategory: 'playback',
     iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
   });
   expect(AudioManager.observeAudioInterruptions).toHaveBeenCalledWith(true);
   expect(OutputLatency.requestBufferDuration).toHaveBeenCalledWith(0.005);

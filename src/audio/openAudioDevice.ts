@@ -7,7 +7,12 @@ import type { AudioDevice, AudioDeviceListener } from './AudioDevice';
 const PREFERRED_BUFFER_SECONDS = 0.005;
 
 export function openAudioDevice(listener: AudioDeviceListener): AudioDevice {
-  AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
+  // Without mixWithOthers, opening the app would stop the music of other apps.
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playback',
+    iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
+  });
   AudioManager.observeAudioInterruptions(true);
   OutputLatency.requestBufferDuration(PREFERRED_BUFFER_SECONDS);
   const context = new AudioContext();

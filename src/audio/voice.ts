@@ -1,7 +1,7 @@
 import { clampValue } from '@/src/music/math';
 import type { NoteId, NoteRequest } from '@/src/sequencer/AudioEngine';
 import type { PatchParameters } from '@/src/session/model';
-import { PATCH_RANGES } from '@/src/session/ranges';
+import { FILTER_ENV_OCTAVES, PATCH_RANGES } from '@/src/session/ranges';
 
 import {
   type Curve,
@@ -19,7 +19,7 @@ const MIN_HOLD_SECONDS = 0.03;
 export const CUTOFF_REFERENCE_HZ = PATCH_RANGES.cutoffHz.min;
 
 const CENTS_PER_OCTAVE = 1200;
-const FILTER_ENV_CENTS = 4 * CENTS_PER_OCTAVE;
+const FILTER_ENV_CENTS = FILTER_ENV_OCTAVES * CENTS_PER_OCTAVE;
 const MAX_CUTOFF_CENTS = getCutoffCents(PATCH_RANGES.cutoffHz.max);
 
 interface EnvelopeState {

@@ -1,7 +1,8 @@
 import { type MidiEvent, writeMidi } from 'midi-file';
 
 import { getKeySignature } from '@/src/music/noteNames';
-import { type Session, STEPS_PER_BAR, STEPS_PER_BEAT, type Track } from '@/src/session/model';
+import { getLoopSteps } from '@/src/session/loopSteps';
+import { type Session, STEPS_PER_BEAT, type Track } from '@/src/session/model';
 
 import { flattenTrackNotes } from './midiNotes';
 
@@ -77,7 +78,7 @@ function createNoteTrack(track: Track, loopSteps: number): MidiEvent[] {
 
 /** A type 1 Standard MIDI File, exactly one loop long. */
 export function encodeMidiFile(session: Session): Uint8Array<ArrayBuffer> {
-  const loopSteps = session.loopBars * STEPS_PER_BAR;
+  const loopSteps = getLoopSteps(session.loopBars);
   const tracks = [
     createConductorTrack(session, loopSteps),
     ...session.tracks

@@ -1,5 +1,6 @@
 import { floorMod } from '@/src/music/math';
 import { NoteIndex } from '@/src/sequencer/NoteIndex';
+import { splitAtLoopEnd } from '@/src/session/loopSteps';
 import type { QuantizedNote, Track } from '@/src/session/model';
 
 /** Per pitch, the merged notes of all layers, ascending by `startStep`. */
@@ -22,15 +23,6 @@ function getRemainingSteps(notes: QuantizedNote[], step: number, loopSteps: numb
       ({ startStep, lengthSteps }) => lengthSteps - floorMod(step - startStep, loopSteps),
     ),
   );
-}
-
-function splitAtLoopEnd(note: QuantizedNote, loopSteps: number): QuantizedNote[] {
-  const overflowSteps = note.startStep + note.lengthSteps - loopSteps;
-  if (overflowSteps <= 0) return [note];
-  return [
-    { ...note, lengthSteps: note.lengthSteps - overflowSteps },
-    { ...note, startStep: 0, lengthSteps: overflowSteps },
-  ];
 }
 
 /**

@@ -26,6 +26,9 @@ test.each([
   [[48, 52, 56], 'C aug', null],
   [[48, 51, 54, 57], 'Cdim7', null],
   [[48, 51, 55, 59], 'Cm(maj7)', null],
+  [[56, 59, 64], 'E/G♯', null],
+  [[51, 54, 59], 'B/D♯', null],
+  [[51, 55, 60], 'Cm/E♭', null],
   [[46, 50, 53], 'B♭ major', null],
 ])('identifyChord names %j in C Ionian as %s, %s', (pitches, name, numeral) => {
   expect(identifyChord(pitches, C_IONIAN)).toEqual({ name, numeral });
@@ -48,3 +51,12 @@ test.each([[[]], [[48]], [[48, 60]], [[48, 52]], [[48, 49, 50]]])(
     expect(identifyChord(pitches, C_IONIAN)).toBeNull();
   },
 );
+
+test('every pitch class set over an out-of-scale bass has a well-formed name or none', () => {
+  for (let mask = 1; mask < 4096; mask += 2) {
+    const pitches = Array.from({ length: 12 }, (_, bit) => 49 + bit).filter(
+      (_, bit) => mask & (1 << bit),
+    );
+    expect(identifyChord(pitches, C_IONIAN)?.name ?? 'C').toMatch(/^[A-G][^/]*(\/[A-G][♯♭]?)?$/);
+  }
+});

@@ -64,7 +64,7 @@ export function identifyChord(pitches: readonly number[], key: MusicalKey): Chor
     if (!format) continue;
     const rootPitchClass = Note.chroma(rootName);
     const suffix = bassName
-      ? `${format.symbol}/${formatPitchClass(bassPitch, key)}`
+      ? `${format.symbol}/${formatBassNote(bassPitch, rootPitchClass, type, key)}`
       : (format.word ?? format.symbol);
     const isDiatonic = pitches.every((midi) => getScaleDegree(midi, key) !== null);
     const degree = isDiatonic ? getScaleDegree(rootPitchClass, key) : null;
@@ -74,6 +74,21 @@ export function identifyChord(pitches: readonly number[], key: MusicalKey): Chor
     };
   }
   return null;
+}
+
+/** An out-of-scale bass is spelled as a tone of its chord: E/G♯, although C Ionian has A♭. */
+function formatBassNote(
+  midi: number,
+  rootPitchClass: number,
+  type: string,
+  key: MusicalKey,
+): string {
+  if (getScaleDegree(midi, key) !== null) return formatPitchClass(midi, key);
+  const rootName = formatPitchClass(rootPitchClass, key).replace('♯', '#').replace('♭', 'b');
+  const [bassName] = Chord.getChord(type, rootName).notes.filter(
+    (name) => Note.chroma(name) === midi % 12,
+  );
+  return Note.simplify(bassName).replace('#', '♯').replace('b', '♭');
 }
 
 function formatNumeral(

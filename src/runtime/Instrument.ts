@@ -1,4 +1,5 @@
 import type { TouchChange } from '@/src/grid/touchEvents';
+import type { TrackIndex } from '@/src/session/model';
 
 /** The time-critical commands of the UI. Timestamps are in the time base of `Clock.getTimeMs`. */
 export interface Instrument {
@@ -12,6 +13,8 @@ export interface Instrument {
   pressRecord(timestampMs: number): void;
   /** Record was held for 500 ms: a count-in or pass that this press started becomes continuous. */
   holdRecord(): void;
+  /** Removes the newest recording of the track: the notes of a running pass, or else a layer. */
+  undoRecording(trackIndex: TrackIndex): void;
   /** Discards the unfinished pass, stops and empties all tracks. */
   clearAllTracks(): void;
   /** Discards the unfinished pass, stops, releases all voices and suspends the engine. */

@@ -117,6 +117,10 @@ export function createInstrument({ store, audioEngine, clock }: InstrumentServic
       sequencer.holdRecord();
       publishState();
     },
+    undoRecording(trackIndex): void {
+      if (sequencer.discardPassNotes(trackIndex)) publishState();
+      else store.dispatch(sessionActions.undoLayer(trackIndex));
+    },
     clearAllTracks(): void {
       sequencer.abortPlayback();
       publishState();

@@ -46,7 +46,7 @@ export function createRuntime({ audioEngine, sessionStore, clock }: Services): R
 
   const restoration = sessionManager.restoreSession().then((result) => {
     if (result === 'firstLaunch') store.dispatch(notesActions.showChordHint());
-    // Creating the context takes up to 100 ms, which the first touch must not pay.
+    // Creating the context takes up to 100 ms, so it happens before the first touch.
     audioEngine.start();
     return result;
   });

@@ -1,7 +1,8 @@
 import type { AudioEngine } from '@/src/sequencer/AudioEngine';
 import type { SequencerSettings } from '@/src/sequencer/settings';
 import { DEFAULT_TRACK_VOLUME } from '@/src/session/defaults';
-import { type Session, STEPS_PER_BAR } from '@/src/session/model';
+import { getLoopSteps } from '@/src/session/loopSteps';
+import type { Session } from '@/src/session/model';
 import { selectSession } from '@/src/state/selectors';
 import type { RootState } from '@/src/state/store';
 
@@ -13,7 +14,7 @@ export function selectSequencerSettings(state: RootState): SequencerSettings {
     metronome,
     arp,
     tracks,
-    loopSteps: loopBars * STEPS_PER_BAR,
+    loopSteps: getLoopSteps(loopBars),
     releaseMs: patch.releaseMs,
     armedTrackIndex: state.transport.armedTrackIndex,
   };

@@ -24,17 +24,17 @@ export function createSessionTracker(
   getTimestamp: () => string,
 ): SessionTracker {
   // The session in `store`, with `updatedAt` set to the time of its last change.
-  let openSession: Session | null = null;
+  let currentSession: Session | null = null;
   let draftId: string | null = null;
   let observedSession = selectSession(store.getState());
   let isTracking = true;
 
-  const isSessionOpen = (id: string): boolean => openSession?.id === id;
+  const isSessionOpen = (id: string): boolean => currentSession?.id === id;
   const isSessionUnsaved = (id: string): boolean =>
     id === draftId || autosave.unsavedSessions.has(id);
 
   function findSession(id: string): Session | undefined {
-    return openSession?.id === id ? openSession : autosave.unsavedSessions.get(id);
+    return currentSession?.id === id ? currentSession : autosave.unsavedSessions.get(id);
   }
 
   function scheduleSave(session: Session): void {
@@ -58,8 +58,8 @@ export function createSessionTracker(
     if (session === observedSession) return;
     observedSession = session;
     if (!isTracking || !isSessionOpen(session.id)) return;
-    openSession = { ...session, updatedAt: getTimestamp() };
-    scheduleSave(openSession);
+    currentSession = { ...session, updatedAt: getTimestamp() };
+    scheduleSave(currentSession);
   });
 
   return {
@@ -67,7 +67,7 @@ export function createSessionTracker(
     isSessionOpen,
     isSessionUnsaved,
     setOpenSession(session, options) {
-      openSession = session;
+      currentSession = session;
       draftId = options?.isDraft ? session.id : null;
       dispatchUntracked(sessionActions.openSession(session));
     },
@@ -77,7 +77,7 @@ export function createSessionTracker(
       const renamedSession = { ...session, name };
       if (isSessionUnsaved(id)) scheduleSave(renamedSession);
       if (!isSessionOpen(id)) return;
-      openSession = renamedSession;
+      currentSession = renamedSession;
       dispatchUntracked(sessionActions.setName(name));
     },
   };

@@ -81,9 +81,12 @@ describe('with the transport running', () => {
     expect(harness.advanceTo(0.8).getPlayedNotes('arpeggio')).toEqual([[0.75, 0.975, 48]]);
   });
 
-  test('a second first touch does not play the same step again', () => {
+  test('a new chord up to 60 ms after a step replaces the note of that step', () => {
     const harness = startPlayback({ arp }).playNotes(0.4, 0.51, 48).pressNotes(0.53, 52);
-    expect(harness.advanceTo(0.8).getOnsetTimes('arpeggio')).toEqual([0.5, 0.75]);
+    expect(harness.advanceTo(0.7).getPlayedNotes('arpeggio')).toEqual([
+      [0.5, 0.53, 48],
+      [0.53, 0.725, 52],
+    ]);
   });
 
   test('a tap between two steps plays once on the next step', () => {

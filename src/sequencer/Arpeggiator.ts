@@ -56,6 +56,10 @@ export class Arpeggiator {
     return this.sequence.pattern.length > 0;
   }
 
+  get chordId(): number {
+    return this.sequence.chordId;
+  }
+
   /** Applies `pitches` and the current settings. A new `chordId` restarts the pattern. */
   setPitches(pitches: number[], chordId: number): void {
     const { arp } = this.getSettings();
@@ -96,11 +100,15 @@ export class Arpeggiator {
     return note;
   }
 
-  /** The gate of the last multiple of the rate before `pendingStep`, unless a note started since. */
+  /** The gate of the last multiple of the rate before `pendingStep`, unless this chord has used it. */
   findVacantGate(pendingStep: number): Pick<ArpNote, 'step' | 'endStep'> | null {
-    const { rateSteps } = this.sequence;
+    const { rateSteps, chordId } = this.sequence;
     const step = Math.floor((pendingStep - 1) / rateSteps) * rateSteps;
-    const isVacant = !this.notes.some((note) => note.step >= step && note.step < pendingStep);
+    const isVacant = !this.notes.some(
+      (note) =>
+        note.step < pendingStep &&
+        (note.step > step || (note.step === step && note.sequence.chordId === chordId)),
+    );
     return isVacant ? { step, endStep: this.getGateEndStep(step) } : null;
   }
 

@@ -25,7 +25,8 @@ export class Arrangement implements StepPlanner {
   updateTracks(nextStep: number): boolean {
     let hasChanged = false;
     for (const track of this.getSettings().tracks) {
-      if (this.tracks[track.index].update(track, this.recorder.passes, nextStep)) hasChanged = true;
+      if (this.tracks[track.index].applyTrack(track, this.recorder.passes, nextStep))
+        hasChanged = true;
     }
     return hasChanged;
   }

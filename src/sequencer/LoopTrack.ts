@@ -28,7 +28,7 @@ export class LoopTrack {
   constructor(private readonly getSettings: GetSettings) {}
 
   /** Returns whether the output may have changed. `nextStep` is the first step yet to start. */
-  update(track: Track, allPasses: readonly RecordingPass[], nextStep: number): boolean {
+  applyTrack(track: Track, allPasses: readonly RecordingPass[], nextStep: number): boolean {
     const previous = this.track;
     const passes = allPasses.filter(({ trackIndex }) => trackIndex === track.index);
     if (track.layers !== previous?.layers || !areItemsIdentical(passes, this.passes)) {

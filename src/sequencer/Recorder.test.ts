@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { sessionActions } from '@/src/state/sessionSlice';
+import { transportActions } from '@/src/state/transportSlice';
 import {
   convertToTuples,
   InstrumentHarness,
@@ -179,4 +180,52 @@ describe('late touch events', () => {
     const harness = startRecording().dispatchAction(1.5, sessionActions.setTempo(60));
     expect(harness.playNotes(1, 1.25, 60).advanceTo(7).getLayers()).toEqual([[[8, 2, 60]]]);
   });
+});
+
+describe('an early downbeat in continuous recording', () => {
+  test.each([3.98, 4.05])(
+    'belongs to the newly armed track when delivered at %d s',
+    (deliveryTime) => {
+      const harness = startRecording().holdRecord(-1.5).playNotes(0, 0.5, 36);
+      harness.dispatchAction(3, transportActions.armTrack(1)).advanceTo(deliveryTime);
+      harness.playNotes(3.98, 4.5, 60).advanceTo(9);
+      expect([harness.getLayers(0), harness.getLayers(1)]).toEqual([
+        [[[0, 4, 36]]],
+        [[[0, 4, 60]]],
+      ]);
+      expect(harness.getOnsetTimes(1)).toEqual([8]);
+    },
+  );
+
+  test('adds no layer for the silent pass before it', () => {
+    const harness = startRecording().holdRecord(-1.5).playNotes(0, 0.5, 36);
+    harness.playNotes(7.98, 8.5, 60).playNotes(9, 9.5, 62).advanceTo(13);
+    expect(harness.getLayers()).toEqual([
+      [[0, 4, 36]],
+      [
+        [0, 4, 60],
+        [8, 4, 62],
+      ],
+    ]);
+  });
+});
+
+test('undo during an overdub removes the notes of the pass before it removes a layer', () => {
+  const harness = startRecording({ tracks: [[[[0, 1, 36]]]] }).playNotes(0.5, 0.6, 61);
+  harness.advanceTo(1).instrument.undoRecording(0);
+  harness.playNotes(2, 2.1, 60).advanceTo(7);
+  expect(harness.getLayers()).toEqual([[[0, 1, 36]], [[16, 1, 60]]]);
+  expect(harness.getPlayedPitches(0)).toEqual([36, 36, 60]);
+  harness.instrument.undoRecording(0);
+  expect(harness.getLayers()).toEqual([[[0, 1, 36]]]);
+});
+
+test('a latched chord change on the audible beat is recorded from that step', () => {
+  const harness = startRecording({ outputLatency: 0.02, arp: { enabled: true, latch: true } });
+  harness.playNotes(-1, -0.5, 48, 52, 55).playNotes(2.03, 2.2, 53, 57, 60).advanceTo(4.5);
+  expect(harness.getLayers()[0].slice(7, 10)).toEqual([
+    [14, 2, 52],
+    [16, 2, 53],
+    [18, 2, 57],
+  ]);
 });

@@ -51,6 +51,7 @@ export class Recorder {
     this.noteByTouchId.set(touchId, note);
     if (pass) pass.addTouchNote(note);
     else this.unassignedNotes.push(note);
+    this.reassignEarlyNotes();
   }
 
   startPass(trackIndex: TrackIndex, range: PassRange): void {
@@ -61,6 +62,7 @@ export class Recorder {
     }
     this.unassignedNotes = [];
     this.passes = [...this.passes, pass];
+    this.reassignEarlyNotes();
   }
 
   commitPass(step: number): void {
@@ -117,6 +119,18 @@ export class Recorder {
     }
     this.closedPasses = [];
     return null;
+  }
+
+  /** In continuous recording, the last half step of a pass is also the next one's early window. */
+  private reassignEarlyNotes(): void {
+    const previous = this.passes.at(-2);
+    const pass = this.runningPass;
+    if (!pass || previous?.endStep !== pass.range.startStep) return;
+    const earlyNotes = previous.takeEarlyNotes(pass);
+    for (const note of earlyNotes) pass.addTouchNote(note);
+    for (const note of this.noteByTouchId.values()) {
+      if (earlyNotes.includes(note)) note.pass = pass;
+    }
   }
 
   /** One cycle after the commit, the stored layer plays exactly as the pass does. */

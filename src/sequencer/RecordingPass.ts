@@ -34,8 +34,9 @@ export class RecordingPass {
   isUnmutePending = true;
   hasLayer = false;
   hasUnpublishedNotes = false;
-  private readonly touchNotes: CapturedNote[] = [];
+  private touchNotes: CapturedNote[] = [];
   private arpNotes: CapturedNote[] = [];
+  private arpStartStep: number;
   private playbackNotes: PassNote[] | null = null;
 
   constructor(
@@ -44,6 +45,7 @@ export class RecordingPass {
     readonly range: PassRange,
   ) {
     this.endStep = range.startStep + range.loopSteps;
+    this.arpStartStep = range.startStep;
   }
 
   addTouchNote(note: CapturedNote): void {
@@ -51,11 +53,39 @@ export class RecordingPass {
     this.invalidateNotes();
   }
 
-  /** Ignores a note that is outside the pass or not later than the last arpeggio note. */
+  /** Ignores a note outside the pass or before the last one, and replaces a note on the same step. */
   addArpNote(midi: number, onsetStep: number, releaseStep: number): void {
-    const isInPass = onsetStep >= this.range.startStep && onsetStep < this.endStep;
-    if (!isInPass || onsetStep <= (this.arpNotes.at(-1)?.onsetStep ?? -Infinity)) return;
+    const last = this.arpNotes.at(-1);
+    if (onsetStep < (last?.onsetStep ?? this.arpStartStep) || onsetStep >= this.endStep) return;
+    if (last?.onsetStep === onsetStep) {
+      if (last.midi === midi) return;
+      this.arpNotes.pop();
+    }
     this.arpNotes.push({ midi, onsetStep, releaseStep });
+    this.invalidateNotes();
+  }
+
+  /**
+   * Removes and returns the notes that are an early start of `next`. They stay in this pass if it
+   * records other notes on the same track.
+   */
+  takeEarlyNotes(next: RecordingPass): CapturedNote[] {
+    const earlyNotes = this.touchNotes.filter(
+      ({ onsetStep }) => onsetStep >= next.range.captureStartStep,
+    );
+    const hasOtherNotes = this.touchNotes.length + this.arpNotes.length > earlyNotes.length;
+    if (earlyNotes.length === 0 || (hasOtherNotes && next.trackIndex === this.trackIndex))
+      return [];
+    this.touchNotes = this.touchNotes.filter((note) => !earlyNotes.includes(note));
+    this.invalidateNotes();
+    return earlyNotes;
+  }
+
+  /** Removes the notes that were performed before `step`. The pass continues. */
+  discardNotes(step: number): void {
+    this.touchNotes = [];
+    this.arpNotes = [];
+    this.arpStartStep = Math.max(step, this.range.startStep);
     this.invalidateNotes();
   }
 

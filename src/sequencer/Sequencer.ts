@@ -1,5 +1,5 @@
 import type { TouchChange } from '@/src/grid/touchEvents';
-import { STEPS_PER_BAR, TRACK_INDICES } from '@/src/session/model';
+import { STEPS_PER_BAR, TRACK_INDICES, type TrackIndex } from '@/src/session/model';
 
 import type { AudioEngine } from './AudioEngine';
 import { createComponents, type SequencerComponents } from './components';
@@ -85,6 +85,17 @@ export class Sequencer {
     this.components.transport.holdRecord();
     this.advanceToClock();
     this.updateSchedule();
+  }
+
+  /** Returns false, and changes nothing, unless a pass on `trackIndex` is running and has notes. */
+  discardPassNotes(trackIndex: TrackIndex): boolean {
+    const { recorder, timeline } = this.components;
+    const step = timeline.getAudibleStep();
+    const pass = recorder.runningPass;
+    if (pass?.trackIndex !== trackIndex || pass.getLayerNotes(step).length === 0) return false;
+    pass.discardNotes(step);
+    this.tick();
+    return true;
   }
 
   /** Commits the unfinished pass. Loop notes end with their release. */

@@ -83,20 +83,22 @@ export class TouchRouter {
   private updateArpeggio(time: number): void {
     const { arpeggiator, heldNotes, scheduler, transport } = this.components;
     const wasActive = arpeggiator.isActive;
+    const isFirstTouch = !wasActive || heldNotes.chordId !== arpeggiator.chordId;
     arpeggiator.setPitches(this.isArpEnabled ? heldNotes.getPitches() : [], heldNotes.chordId);
-    if (wasActive || !arpeggiator.isActive) return;
+    if (!isFirstTouch || !arpeggiator.isActive) return;
     if (transport.isRunning) this.playLateFirstNote(time);
-    else scheduler.startAt(0, ARP_START_DELAY_SECONDS);
+    else if (!wasActive) scheduler.startAt(0, ARP_START_DELAY_SECONDS);
   }
 
   private playLateFirstNote(time: number): void {
-    const { arpeggiator, scheduler, timeline } = this.components;
+    const { arpeggiator, recorder, scheduler, timeline } = this.components;
     const gate = arpeggiator.findVacantGate(scheduler.getFirstPendingStep());
     if (!gate || gate.step < timeline.originStep || !timeline.isAdvancing) return;
     const latenessSeconds = time - timeline.outputLatency - timeline.getTimeAtStep(gate.step);
     const isGateOpen = timeline.getTimeAtStep(gate.endStep) > timeline.earliestTime;
     if (isGateOpen && Math.round(latenessSeconds * 1000) <= MAX_ARP_LATENESS_MS) {
       scheduler.reconcileNotes('arpeggio', gate.step);
+      recorder.advanceTo(timeline.getAudibleStep(), arpeggiator.notes);
     }
   }
 

@@ -16,7 +16,7 @@ export const DEFAULT_PATCH: PatchParameters = {
   filterEnvDecayMs: 300,
 };
 
-export const DEFAULT_ARP: ArpParameters = {
+const DEFAULT_ARP: ArpParameters = {
   enabled: false,
   rate: 'q8',
   octaves: 1,

@@ -18,6 +18,9 @@ export const PATCH_RANGES = {
   filterEnvDecayMs: { min: 10, max: 2000, isInteger: true, isLogarithmic: true },
 } satisfies Record<string, NumericRange>;
 
+/** The cutoff shift at a note's onset for a `filterEnvAmount` of 1. */
+export const FILTER_ENV_OCTAVES = 4;
+
 export type NumericPatchField = keyof typeof PATCH_RANGES;
 export const NUMERIC_PATCH_FIELDS = Object.keys(PATCH_RANGES) as NumericPatchField[];
 

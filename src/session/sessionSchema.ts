@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { MODES } from '@/src/music/modes';
 import { LAYOUTS } from '@/src/music/pitchLayouts';
 
+import { getLoopSteps } from './loopSteps';
 import {
   ARP_DIRECTIONS,
   ARP_OCTAVES,
@@ -11,7 +12,6 @@ import {
   LOOP_BARS,
   type NoteEvent,
   type Session,
-  STEPS_PER_BAR,
   TRACK_INDICES,
   WAVEFORMS,
 } from './model';
@@ -77,7 +77,7 @@ function isInRange(value: unknown, { min, max, isInteger }: NumericRange): boole
  * for much of the scheduling lookahead in a session of 1,000 layers.
  */
 function hasValidNotes({ loopBars, tracks }: Session): boolean {
-  const loopSteps = loopBars * STEPS_PER_BAR;
+  const loopSteps = getLoopSteps(loopBars);
   const startRange = { min: 0, max: loopSteps - 1, isInteger: true };
   const lengthRange = { min: 1, max: loopSteps, isInteger: true };
   const isValidNote = (note: Partial<NoteEvent> | null): boolean =>

@@ -3,7 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { buildHexLabels } from '@/src/grid/hexLabels';
 import type { MusicalKey } from '@/src/music/modes';
 import type { Tuning } from '@/src/music/pitchLayouts';
-import { type Session, STEPS_PER_BAR, type TrackIndex } from '@/src/session/model';
+import { getLoopSteps } from '@/src/session/loopSteps';
+import type { QuantizedNote, Session, TrackIndex } from '@/src/session/model';
 import { hasLayers } from '@/src/session/sessionContent';
 
 import type { RootState } from './store';
@@ -31,11 +32,19 @@ export const selectTuning = createSelector(
 export const selectHexLabels = createSelector([selectKey], buildHexLabels);
 
 export function selectLoopSteps(state: RootState): number {
-  return selectSession(state).loopBars * STEPS_PER_BAR;
+  return getLoopSteps(selectSession(state).loopBars);
 }
 
 export function selectLayerCount(state: RootState, trackIndex: TrackIndex): number {
   return selectSession(state).tracks[trackIndex].layers.length;
+}
+
+/** Undefined unless a pass is pending or running on the track. */
+export function selectPassNotes(
+  { transport }: RootState,
+  trackIndex: TrackIndex,
+): QuantizedNote[] | undefined {
+  return transport.status.pass?.trackIndex === trackIndex ? transport.passNotes : undefined;
 }
 
 export function selectIsTransportRunning(state: RootState): boolean {

@@ -51,6 +51,22 @@ test('Space plays and stops and Enter records, also after a button was clicked',
   await page.keyboard.press('Space');
   await expect(page.getByTestId('play-button')).toHaveAccessibleName('Play');
   await expect(page.getByTestId('panel')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('panel')).toBeHidden();
+});
+
+test('a held key is released when browser history unmounts Play', async ({ app, page }) => {
+  await page.getByTestId('sessions-button').click();
+  await page.waitForURL('/sessions');
+  await page.reload();
+  await app.getPoint('sessions-back');
+  await page.goBack();
+  await app.getPoint('hex-grid');
+  await page.keyboard.down('KeyG');
+  expect(await app.hearPitches()).toEqual([48]);
+  await page.goForward();
+  await app.getPoint('sessions-back');
+  expect(await app.hearPitches()).toEqual([]);
 });
 
 test('a focused control keeps Space, Enter and the arrows', async ({ page }) => {

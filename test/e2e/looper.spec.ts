@@ -140,6 +140,15 @@ test('the tempo panel changes the speed of a playing loop', async ({ app, page }
   ]);
 });
 
+test('a touch on the edge of a slider thumb keeps the value', async ({ app, page }) => {
+  await app.launchApp(buildSession({ tempoBpm: 140 }));
+  await app.tapControls('tempo-button');
+  const thumb = await app.getPoint('tempo-slider');
+  await app.touchscreen.tapFinger(0, { x: thumb.x + 8, y: thumb.y });
+  await app.tapControls('tempo-increment');
+  await expect(page.getByTestId('tempo-button')).toHaveAccessibleName('Tempo: 141 BPM');
+});
+
 test('taps 750 ms apart set 80 BPM', async ({ app, page }) => {
   await app.launchApp();
   await app.tapControls('tempo-button');

@@ -8,12 +8,16 @@ import type { Runtime } from '@/src/runtime/createRuntime';
 import { DARK_COLORS, LIGHT_COLORS } from '@/src/theme/colors';
 import { ThemeContext } from '@/src/theme/useTheme';
 
+import { useWindowEvent } from '../controls/useWindowEvent';
 import { RuntimeContext } from './RuntimeContext';
 
 const routes = require.context('../../../app');
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  useWindowEvent('beforeunload', (event) => {
+    if (runtime.store.getState().storage.hasSaveError) event.preventDefault();
+  });
   return (
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>

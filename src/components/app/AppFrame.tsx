@@ -21,12 +21,14 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <View role="main" style={[styles.window, { backgroundColor: colors.background }]}>
       <View
+        aria-hidden={frame.needsRotation}
         style={[
           styles.frame,
+          frame.needsRotation && styles.hidden,
           {
-            display: frame.needsRotation ? 'none' : 'flex',
-            left: (width - frame.width) / 2,
-            top: (height - frame.height) / 2,
+            // At a fractional origin, iOS can round a paragraph's height down and drop its last line.
+            left: Math.round((width - frame.width) / 2),
+            top: Math.round((height - frame.height) / 2),
             width: frame.width,
             height: frame.height,
             transform: [{ scale: frame.scale }],
@@ -49,5 +51,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
+  // Not `display: 'none'`, with which iOS destroys the views that the gestures are attached to.
+  hidden: { opacity: 0, visibility: 'hidden', pointerEvents: 'none' },
   frame: { position: 'absolute', overflow: 'hidden' },
 });

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -35,15 +35,21 @@ export function RootLayout(): ReactNode {
     <AppFrame>
       <StatusBar hidden />
       <TransportWakeLock />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          autoHideHomeIndicator: true,
-          animation: transitionMs > 0 ? 'fade' : 'none',
-          animationDuration: transitionMs,
-          contentStyle: { backgroundColor: colors.background },
+      <ThemeProvider
+        value={{
+          ...DefaultTheme,
+          colors: { ...DefaultTheme.colors, background: colors.background },
         }}
-      />
+      >
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            autoHideHomeIndicator: true,
+            animation: transitionMs > 0 ? 'fade' : 'none',
+            animationDuration: transitionMs,
+          }}
+        />
+      </ThemeProvider>
       {launchState === 'failed' && (
         <Dialog
           title="Couldn't open your last session"

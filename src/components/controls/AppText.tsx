@@ -23,7 +23,10 @@ export function AppText({ variant, color, style, ...textProps }: AppTextProps): 
   );
 }
 
-/** One line of text in a control of fixed size. */
+/**
+ * One line of text in a control of fixed size. `adjustsFontSizeToFit` is unsafe here: combined with
+ * a `lineHeight`, it can shrink text to 4 pt on a 3× screen.
+ */
 export function ControlText(props: AppTextProps): ReactNode {
-  return <AppText adjustsFontSizeToFit maxFontSizeMultiplier={1.15} numberOfLines={1} {...props} />;
+  return <AppText allowFontScaling={false} numberOfLines={1} {...props} />;
 }

@@ -6,14 +6,23 @@ import { RADII } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';
 import { useTransitionMs } from '@/src/theme/useTransitionMs';
 
+import { useWindowEvent } from './useWindowEvent';
+
 const FADE_IN = css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } });
 
+interface CardProps extends ViewProps {
+  /** Called for the Escape key and for VoiceOver's escape gesture. */
+  onDismiss?: () => void;
+}
+
 /** The background of a panel, dialog or menu. It is solid, because glass cannot fade in. */
-export function Card({ style, ...viewProps }: ViewProps): ReactNode {
+export function Card({ style, onDismiss, ...viewProps }: CardProps): ReactNode {
   const colors = useTheme();
   const transitionMs = useTransitionMs();
+  useWindowEvent('keydown', ({ key }) => key === 'Escape' && onDismiss?.());
   return (
     <Animated.View
+      onAccessibilityEscape={onDismiss}
       style={[
         styles.card,
         {

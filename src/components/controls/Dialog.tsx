@@ -8,6 +8,7 @@ import { useFrame } from '../app/FrameContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { useAnnouncement } from './useAnnouncement';
 
 interface DialogProps {
   title: string;
@@ -20,6 +21,7 @@ interface DialogProps {
   onConfirm: () => void;
   /** Omitted for a notice with one button. */
   onCancel?: () => void;
+  onShow?: () => void;
 }
 
 export function Dialog({
@@ -31,9 +33,11 @@ export function Dialog({
   isDestructive = false,
   onConfirm,
   onCancel,
+  onShow,
 }: DialogProps): ReactNode {
   const colors = useTheme();
   const { insets, isTablet } = useFrame();
+  useAnnouncement(errorText);
   const topAlignment = {
     justifyContent: 'flex-start',
     paddingTop: insets.top + (isTablet ? 120 : 8),
@@ -43,6 +47,7 @@ export function Dialog({
       transparent
       aria-label={title}
       supportedOrientations={['landscape']}
+      onShow={onShow}
       onRequestClose={onCancel ?? onConfirm}
     >
       <GestureHandlerRootView
@@ -57,7 +62,13 @@ export function Dialog({
               {message}
             </AppText>
           )}
-          <View style={[styles.actions, input ? null : styles.messageActions]}>
+          <View
+            style={[
+              styles.actions,
+              input ? null : styles.messageActions,
+              isDestructive && styles.destructiveActions,
+            ]}
+          >
             {input}
             {onCancel && (
               <Button
@@ -95,6 +106,8 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 380, padding: 20, gap: 8 },
   inputCard: { maxWidth: 540, paddingVertical: 12, paddingHorizontal: 16, gap: 6 },
   actions: { flexDirection: 'row', gap: 8 },
+  // Menus open on the right, so the second tap of a double tap cannot reach the confirm button.
+  destructiveActions: { flexDirection: 'row-reverse' },
   messageActions: { marginTop: 10 },
   action: { flex: 1 },
   inputAction: { minWidth: 80 },

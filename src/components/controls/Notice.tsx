@@ -6,6 +6,7 @@ import { useTheme } from '@/src/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Surface } from './Surface';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   testID: string;
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** A one-sentence message that takes no touches. */
 export function Notice({ testID, text, drawing }: NoticeProps): ReactNode {
   const colors = useTheme();
+  useAnnouncement(text);
   return (
     <Surface testID={testID} role={drawing ? 'note' : 'alert'} style={styles.notice}>
       {drawing ?? <Icon name="warning" color={colors.record} size={18} />}

@@ -17,7 +17,7 @@ interface PanelProps {
 }
 
 function closePanel(): void {
-  router.replace('/');
+  router.dismissTo('/');
 }
 
 export function Panel({ title, accessory, children }: PanelProps): ReactNode {
@@ -28,7 +28,7 @@ export function Panel({ title, accessory, children }: PanelProps): ReactNode {
       testID="panel"
       role="region"
       aria-label={title}
-      onAccessibilityEscape={closePanel}
+      onDismiss={closePanel}
       style={[styles.panel, isTablet && styles.tabletPanel]}
     >
       <View style={styles.header}>

@@ -55,6 +55,11 @@ export function Slider({
   const handleChange = useLatestCallback(onChange);
   const handleDragEnd = useLatestCallback(() => dragValue?.set(null));
   const position = normalizeValue(value, range);
+  const thumbPosition = useSharedValue(position);
+  // The touch's x at position 0.
+  const originPt = useSharedValue(0);
+
+  useEffect(() => thumbPosition.set(position), [position, thumbPosition]);
 
   // A panel that opens mid-drag unmounts the slider before the gesture ends.
   useEffect(() => handleDragEnd, [handleDragEnd]);
@@ -62,9 +67,9 @@ export function Slider({
   const gesture = useMemo(() => {
     const followTouch = (x: number, pointerType: PointerType): void => {
       'worklet';
-      if (pointerType === PointerType.KEY || widthPt.get() === 0) return;
-      const touchPosition = (x / gestureScale - THUMB_PT / 2) / (widthPt.get() - THUMB_PT);
-      const touchValue = denormalizeValue(touchPosition, range);
+      const travelPt = widthPt.get() - THUMB_PT;
+      if (pointerType === PointerType.KEY || travelPt <= 0) return;
+      const touchValue = denormalizeValue((x / gestureScale - originPt.get()) / travelPt, range);
       dragValue?.set(touchValue);
       scheduleOnRN(handleChange, touchValue);
     };
@@ -73,11 +78,26 @@ export function Slider({
       .minDistance(0)
       .maxPointers(1)
       .simultaneousWithExternalGesture(...gridGestures)
-      .onBegin((event) => followTouch(event.x, event.pointerType))
+      .onBegin(({ x, pointerType }) => {
+        // A touch on the thumb keeps its offset. Elsewhere, the thumb's centre jumps to the touch.
+        const offsetPt = x / gestureScale - thumbPosition.get() * (widthPt.get() - THUMB_PT);
+        originPt.set(offsetPt >= 0 && offsetPt <= THUMB_PT ? offsetPt : THUMB_PT / 2);
+        followTouch(x, pointerType);
+      })
       .onUpdate((event) => followTouch(event.x, event.pointerType))
       .onTouchesUp((event) => followTouch(event.changedTouches[0].x, event.pointerType))
       .onFinalize(() => scheduleOnRN(handleDragEnd));
-  }, [dragValue, gestureScale, gridGestures, handleChange, handleDragEnd, range, widthPt]);
+  }, [
+    dragValue,
+    gestureScale,
+    gridGestures,
+    handleChange,
+    handleDragEnd,
+    originPt,
+    range,
+    thumbPosition,
+    widthPt,
+  ]);
 
   function incrementValue(direction: number): void {
     const nextValue = denormalizeValue(position + direction / INCREMENT_COUNT, range);

@@ -58,9 +58,10 @@ export function Touchable({
       .enabled(!isDisabled)
       .shouldCancelWhenOutside(false)
       .simultaneousWithExternalGesture(...gridGestures)
-      .onBegin(() => {
+      .onBegin(({ numberOfPointers }) => {
         'worklet';
-        if (isImmediate) scheduleOnRN(handlePress, getTimestampMs());
+        // iOS begins a long press again when a second finger lands.
+        if (isImmediate && numberOfPointers <= 1) scheduleOnRN(handlePress, getTimestampMs());
         scheduleOnRN(setIsPressed, true);
       })
       .onStart(() => {

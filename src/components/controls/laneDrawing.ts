@@ -1,3 +1,4 @@
+import { splitAtLoopEnd } from '@/src/session/loopSteps';
 import type { QuantizedNote } from '@/src/session/model';
 import { RANGES } from '@/src/session/ranges';
 
@@ -14,10 +15,10 @@ export function buildLaneDrawing(notes: QuantizedNote[], loopSteps: number): Lan
   const lines = new Set<string>();
   let minMidi = RANGES.midi.max;
   let maxMidi = RANGES.midi.min;
-  for (const { startStep, lengthSteps, midi } of notes) {
-    const wrappedSteps = Math.max(0, startStep + lengthSteps - loopSteps);
-    lines.add(`M${startStep} ${-midi}h${lengthSteps - wrappedSteps - gapSteps}`);
-    if (wrappedSteps > 0) lines.add(`M0 ${-midi}h${wrappedSteps - gapSteps}`);
+  for (const { startStep, lengthSteps, midi } of notes.flatMap((note) =>
+    splitAtLoopEnd(note, loopSteps),
+  )) {
+    lines.add(`M${startStep} ${-midi}h${lengthSteps - gapSteps}`);
     minMidi = Math.min(minMidi, midi);
     maxMidi = Math.max(maxMidi, midi);
   }

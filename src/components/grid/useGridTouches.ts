@@ -28,7 +28,7 @@ export interface GridTouches {
   applyPointers: (phase: PointerPhase, pointers: PointerSample[]) => void;
 }
 
-/** All touches are released when `isPlayable` turns false or the app loses input focus. */
+/** Releases all touches on unmount, on loss of input focus, and when an argument changes. */
 export function useGridTouches(
   { view }: GridCamera,
   viewport: Size,
@@ -63,7 +63,10 @@ export function useGridTouches(
     const gesture = Gesture.Manual()
       .onTouchesDown((event) => applyEvent('down', event))
       .onTouchesMove((event) => applyEvent('move', event))
-      .onTouchesCancelled((event) => applyEvent('up', event))
+      .onTouchesCancelled((event, manager) => {
+        applyEvent('up', event);
+        manager.fail();
+      })
       .onTouchesUp((event, manager) => {
         applyEvent('up', event);
         // `end` cancels every tracked pointer, and iOS never ends a manual gesture by itself.
@@ -83,10 +86,13 @@ export function useGridTouches(
           .flatMap((touch) => (touch ? [{ ...touch.point, id: touch.note.touchId }] : [])),
       );
     };
-    if (!isPlayable) scheduleOnUI(releaseAllTouches);
-    return addLifecycleListener((state) => {
+    const removeListener = addLifecycleListener((state) => {
       if (state !== 'active') scheduleOnUI(releaseAllTouches);
     });
+    return () => {
+      removeListener();
+      scheduleOnUI(releaseAllTouches);
+    };
   }, [applyPointers, isPlayable, touchSlots]);
 
   return touches;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Waveform, WAVEFORMS } from '@/src/session/model';
 import { findPreset } from '@/src/session/presets';
-import { constrainField } from '@/src/session/ranges';
+import { constrainField, FILTER_ENV_OCTAVES } from '@/src/session/ranges';
 import { useAppDispatch, useAppSelector } from '@/src/state/hooks';
 import { selectSession } from '@/src/state/selectors';
 import { sessionActions } from '@/src/state/sessionSlice';
@@ -34,7 +34,10 @@ function FilterChart(): ReactNode {
   const { cutoffHz, resonance, filterEnvAmount } = useAppSelector(
     (state) => selectSession(state).patch,
   );
-  const onsetCutoffHz = constrainField('cutoffHz', cutoffHz * 2 ** (4 * filterEnvAmount));
+  const onsetCutoffHz = constrainField(
+    'cutoffHz',
+    cutoffHz * 2 ** (FILTER_ENV_OCTAVES * filterEnvAmount),
+  );
   return (
     <CurveChart
       testID="filter-curve"

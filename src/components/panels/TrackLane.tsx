@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrackIndex } from '@/src/session/model';
 import { useAppSelector } from '@/src/state/hooks';
-import { selectIsTransportRunning, selectLoopSteps, selectSession } from '@/src/state/selectors';
+import {
+  selectIsTransportRunning,
+  selectLoopSteps,
+  selectPassNotes,
+  selectSession,
+} from '@/src/state/selectors';
 import { DISABLED_OPACITY } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';
 
@@ -24,9 +29,7 @@ export function TrackLane({
   const layers = useAppSelector((state) => selectSession(state).tracks[trackIndex].layers);
   const loopSteps = useAppSelector(selectLoopSteps);
   const isRunning = useAppSelector(selectIsTransportRunning);
-  const passNotes = useAppSelector(({ transport }) =>
-    transport.status.pass?.trackIndex === trackIndex ? transport.passNotes : undefined,
-  );
+  const passNotes = useAppSelector((state) => selectPassNotes(state, trackIndex));
   const color = colors.tracks[trackIndex];
   return (
     <View

@@ -5,9 +5,10 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getCenterPitch } from '@/src/grid/gridOffset';
 import { formatNoteName } from '@/src/music/noteNames';
-import { panGrid, resetGridOffset } from '@/src/state/gridActions';
 import { useAppDispatch, useAppSelector } from '@/src/state/hooks';
 import { selectKey, selectSession } from '@/src/state/selectors';
+import { sessionActions } from '@/src/state/sessionSlice';
+import { panGrid } from '@/src/state/thunks';
 
 import { ARROW_KEY_STEPS, createArrowKeyProps } from '../controls/arrowKeys';
 import { playLightHaptic } from '../controls/haptics';
@@ -29,7 +30,7 @@ export const Compass = memo(function Compass(): ReactNode {
   const noteName = formatNoteName(centerPitch, useAppSelector(selectKey));
 
   function resetOffset(): void {
-    dispatch(resetGridOffset());
+    dispatch(sessionActions.setGridOffset({ gridOffsetQ: 0, gridOffsetR: 0 }));
     playLightHaptic();
   }
 

@@ -12,11 +12,12 @@ interface PanelButtonProps extends Omit<ButtonProps, 'onPress' | 'children'> {
 /** Opens the panel at `path`, or closes it when it is open. */
 export function PanelButton({ path, children, ...buttonProps }: PanelButtonProps): ReactNode {
   const isOpen = usePathname() === path;
+  // Not `replace`, which mounts a second Play screen if another finger has just opened Sessions.
   return (
     <Button
       aria-expanded={isOpen}
       isActive={isOpen}
-      onPress={() => router.replace(isOpen ? '/' : path)}
+      onPress={() => router.dismissTo(isOpen ? '/' : path)}
       {...buttonProps}
     >
       {children?.(isOpen)}

@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
+import { getTimestampMs } from '@/src/runtime/systemClock';
 import { useAppSelector } from '@/src/state/hooks';
 
 import { createRequiredContext } from '../app/createRequiredContext';
@@ -17,7 +18,8 @@ export function PlayheadProvider({ children }: { children: ReactNode }): ReactNo
   const frameCallback = useFrameCallback(
     useCallback(() => {
       'worklet';
-      if (anchor) step.set(anchor.step + (Date.now() - anchor.timestampMs) * anchor.stepsPerMs);
+      if (anchor)
+        step.set(anchor.step + (getTimestampMs() - anchor.timestampMs) * anchor.stepsPerMs);
     }, [anchor, step]),
     false,
   );

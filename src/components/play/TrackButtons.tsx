@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrackIndex } from '@/src/session/model';
 import { useAppDispatch, useAppSelector } from '@/src/state/hooks';
-import { selectLayerCount } from '@/src/state/selectors';
-import { sessionActions } from '@/src/state/sessionSlice';
+import { selectLayerCount, selectPassNotes } from '@/src/state/selectors';
 import { transportActions } from '@/src/state/transportSlice';
 import { useTheme } from '@/src/theme/useTheme';
 
+import { useRuntime } from '../app/RuntimeContext';
 import { ControlText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { playLightHaptic } from '../controls/haptics';
@@ -50,18 +50,22 @@ export function ArmButton({ testID, trackIndex }: TrackButtonProps): ReactNode {
 
 export function UndoButton({ testID, trackIndex }: TrackButtonProps): ReactNode {
   const colors = useTheme();
-  const dispatch = useAppDispatch();
-  const hasLayers = useAppSelector((state) => selectLayerCount(state, trackIndex) > 0);
+  const { instrument } = useRuntime();
+  const canUndo = useAppSelector(
+    (state) =>
+      selectLayerCount(state, trackIndex) > 0 ||
+      Boolean(selectPassNotes(state, trackIndex)?.length),
+  );
   return (
     <Button
       testID={testID}
       variant="plain"
       aria-label={`Undo the last layer of track ${trackIndex + 1}`}
       icon="undo"
-      color={hasLayers ? colors.accent : colors.secondaryText}
-      isDisabled={!hasLayers}
+      color={canUndo ? colors.accent : colors.secondaryText}
+      isDisabled={!canUndo}
       onPress={() => {
-        dispatch(sessionActions.undoLayer(trackIndex));
+        instrument.undoRecording(trackIndex);
         playLightHaptic();
       }}
     />

@@ -10,14 +10,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
 import { getCompassSteps, type GridOffset } from '@/src/grid/gridOffset';
-import { panGrid } from '@/src/state/gridActions';
+import type { AxialCoordinate, Layout } from '@/src/music/pitchLayouts';
+import { panGrid } from '@/src/state/thunks';
 import { useAppStore } from '@/src/state/hooks';
 import { selectSession } from '@/src/state/selectors';
 import { TRANSITION_MS } from '@/src/theme/metrics';
 
 import { useFrame } from '../app/FrameContext';
 import { GridGestureContext } from '../controls/GridGestureContext';
+import { COMPASS_SIZE_PT } from './playLayout';
 
+const RADIUS_PT = COMPASS_SIZE_PT / 2;
 const TAP_LIMIT_PT = 8;
 const KNOB_TRAVEL_PT = 22;
 const KNOB_SPRING = { duration: TRANSITION_MS, dampingRatio: 0.6 };
@@ -25,9 +28,15 @@ const KNOB_SPRING = { duration: TRANSITION_MS, dampingRatio: 0.6 };
 interface CompassDrag {
   startX: number;
   startY: number;
-  stepsQ: number;
-  stepsR: number;
+  steps: AxialCoordinate;
   isTap: boolean;
+}
+
+/** The grid offset when the drag had made `steps`. */
+interface PanOrigin {
+  layout: Layout;
+  offset: GridOffset;
+  steps: AxialCoordinate;
 }
 
 interface CompassGesture {
@@ -38,20 +47,27 @@ interface CompassGesture {
 
 export function useCompassGesture(onTap: () => void): CompassGesture {
   const store = useAppStore();
-  const { scale } = useFrame();
+  const { scale, gestureScale } = useFrame();
   const gridGestures = use(GridGestureContext);
   const knobX = useSharedValue(0);
   const knobY = useSharedValue(0);
   const drag = useSharedValue<CompassDrag | null>(null);
-  const startOffset = useRef<GridOffset>(undefined);
+  const origin = useRef<PanOrigin>(undefined);
 
   const handleTap = useLatestCallback(onTap);
   const handleBegin = useLatestCallback(() => {
-    const { gridOffsetQ, gridOffsetR } = selectSession(store.getState());
-    startOffset.current = { gridOffsetQ, gridOffsetR };
+    origin.current = undefined;
   });
-  const handleSteps = useLatestCallback((q: number, r: number) =>
-    store.dispatch(panGrid({ q, r }, startOffset.current)),
+  const handleSteps = useLatestCallback(
+    (steps: AxialCoordinate, previousSteps: AxialCoordinate) => {
+      const { layout, gridOffsetQ, gridOffsetR } = selectSession(store.getState());
+      // An offset is valid in one layout only, so a toggle mid-drag moves the origin.
+      if (origin.current?.layout !== layout) {
+        origin.current = { layout, offset: { gridOffsetQ, gridOffsetR }, steps: previousSteps };
+      }
+      const { offset, steps: originSteps } = origin.current;
+      store.dispatch(panGrid({ q: steps.q - originSteps.q, r: steps.r - originSteps.r }, offset));
+    },
   );
 
   const gesture = useMemo(() => {
@@ -69,11 +85,10 @@ export function useCompassGesture(onTap: () => void): CompassGesture {
       const knobRatio = Math.min(1, KNOB_TRAVEL_PT / distance);
       knobX.set(deltaX * knobRatio);
       knobY.set(deltaY * knobRatio);
-      const stepsQ = getCompassSteps(deltaX);
-      const stepsR = getCompassSteps(-deltaY);
-      drag.set({ ...previous, stepsQ, stepsR, isTap: previous.isTap && distance < TAP_LIMIT_PT });
-      if (stepsQ !== previous.stepsQ || stepsR !== previous.stepsR) {
-        scheduleOnRN(handleSteps, stepsQ, stepsR);
+      const steps = { q: getCompassSteps(deltaX), r: getCompassSteps(-deltaY) };
+      drag.set({ ...previous, steps, isTap: previous.isTap && distance < TAP_LIMIT_PT });
+      if (steps.q !== previous.steps.q || steps.r !== previous.steps.r) {
+        scheduleOnRN(handleSteps, steps, previous.steps);
       }
     };
     // A pan that never moved fails, as a cancelled one does, so only the lift identifies a tap.
@@ -88,9 +103,12 @@ export function useCompassGesture(onTap: () => void): CompassGesture {
       .minDistance(0)
       .maxPointers(1)
       .simultaneousWithExternalGesture(...gridGestures)
-      .onBegin(({ absoluteX, absoluteY }) => {
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
         'worklet';
-        drag.set({ startX: absoluteX, startY: absoluteY, stepsQ: 0, stepsR: 0, isTap: true });
+        // iOS hit-tests the whole square around the dial.
+        const isTap =
+          Math.hypot(x / gestureScale - RADIUS_PT, y / gestureScale - RADIUS_PT) <= RADIUS_PT;
+        drag.set({ startX: absoluteX, startY: absoluteY, steps: { q: 0, r: 0 }, isTap });
         scheduleOnRN(handleBegin);
       })
       .onUpdate(followTouch)
@@ -100,7 +118,7 @@ export function useCompassGesture(onTap: () => void): CompassGesture {
         knobX.set(withSpring(0, KNOB_SPRING));
         knobY.set(withSpring(0, KNOB_SPRING));
       });
-  }, [drag, gridGestures, handleBegin, handleSteps, handleTap, knobX, knobY, scale]);
+  }, [drag, gestureScale, gridGestures, handleBegin, handleSteps, handleTap, knobX, knobY, scale]);
 
   return { gesture, knobX, knobY };
 }

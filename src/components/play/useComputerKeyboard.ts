@@ -5,7 +5,7 @@ import { getHexCenter } from '@/src/grid/hexGeometry';
 import { KEYBOARD_KEYS } from '@/src/grid/keyboardLayout';
 import type { PointerSample } from '@/src/grid/touchTracker';
 import { getTimestampMs } from '@/src/runtime/systemClock';
-import { panGrid } from '@/src/state/gridActions';
+import { panGrid } from '@/src/state/thunks';
 import { selectSession } from '@/src/state/selectors';
 
 import { useRuntime } from '../app/RuntimeContext';

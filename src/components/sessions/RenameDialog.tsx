@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { validateSessionName } from '@/src/session/sessionNames';
@@ -21,6 +21,7 @@ export function RenameDialog({
 }): ReactNode {
   const colors = useTheme();
   const { sessionManager } = useRuntime();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(summary.name);
   const [errorText, setErrorText] = useState<string>();
 
@@ -36,6 +37,7 @@ export function RenameDialog({
 
   const input = (
     <TextInput
+      ref={inputRef}
       testID="dialog-input"
       aria-label="Session name"
       value={text}
@@ -44,7 +46,6 @@ export function RenameDialog({
         setErrorText(undefined);
       }}
       onSubmitEditing={submitName}
-      autoFocus
       selectTextOnFocus
       autoCorrect={false}
       enterKeyHint="done"
@@ -67,6 +68,8 @@ export function RenameDialog({
       confirmText="Save"
       onConfirm={submitName}
       onCancel={onClose}
+      // Not `autoFocus`, with which iOS ignores `selectTextOnFocus`.
+      onShow={() => inputRef.current?.focus()}
     />
   );
 }

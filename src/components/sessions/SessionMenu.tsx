@@ -43,7 +43,7 @@ export function SessionMenu({ name, anchor, onSelect, onClose }: SessionMenuProp
   );
   const left = anchor.x - TOUCH_TARGET_PT - 10 - MENU_WIDTH_PT;
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Touchable
         testID="session-menu-backdrop"
         aria-label="Close menu"
@@ -52,13 +52,8 @@ export function SessionMenu({ name, anchor, onSelect, onClose }: SessionMenuProp
       >
         {() => null}
       </Touchable>
-      <Card testID="session-menu-card" style={[styles.menu, { top, left }]}>
-        <ControlText
-          variant="label"
-          color={colors.secondaryText}
-          adjustsFontSizeToFit={false}
-          style={styles.title}
-        >
+      <Card testID="session-menu-card" onDismiss={onClose} style={[styles.menu, { top, left }]}>
+        <ControlText variant="label" color={colors.secondaryText} style={styles.title}>
           {name}
         </ControlText>
         {MENU_ITEMS.map(({ command, text, icon }) => (

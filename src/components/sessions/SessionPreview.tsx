@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Session, STEPS_PER_BAR } from '@/src/session/model';
+import { getLoopSteps } from '@/src/session/loopSteps';
+import type { Session } from '@/src/session/model';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { ControlText } from '../controls/AppText';
@@ -35,7 +36,7 @@ export const SessionPreview = memo(function SessionPreview({
           <NoteLane
             key={index}
             layers={layers}
-            loopSteps={session.loopBars * STEPS_PER_BAR}
+            loopSteps={getLoopSteps(session.loopBars)}
             heightPt={LANES_HEIGHT_PT / tracks.length - 2}
             noteHeightPt={tracks.length > 2 ? 1.5 : 2.5}
             color={colors.tracks[index]}

@@ -65,7 +65,7 @@ export const SessionRow = memo(function SessionRow({
                   {name}
                 </AppText>
                 {isOpen && (
-                  <AppText variant="value" color={colors.accent}>
+                  <AppText variant="value" color={colors.accent} style={styles.openMark}>
                     Open now
                   </AppText>
                 )}
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
   name: { flexShrink: 1 },
+  openMark: { flexShrink: 0 },
   details: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -15,6 +15,7 @@ import { Dialog } from '../controls/Dialog';
 import { RenameDialog } from './RenameDialog';
 import { SessionList } from './SessionList';
 import { SessionMenu } from './SessionMenu';
+import { StopButton } from './StopButton';
 import { useSessionCommands } from './useSessionCommands';
 import { useSessionList } from './useSessionList';
 
@@ -75,6 +76,7 @@ export function SessionsScreen(): ReactNode {
 
   const actions = (
     <>
+      <StopButton />
       <Button
         testID="help-button"
         icon="help"

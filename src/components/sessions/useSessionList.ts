@@ -27,7 +27,7 @@ async function loadPages(sessionManager: SessionManager, pageCount: number): Pro
 export function useSessionList(): SessionList {
   const { sessionManager } = useRuntime();
   // A pass that ends while the list is shown changes the open session's row.
-  const openSession = useAppSelector(selectSession);
+  const currentSession = useAppSelector(selectSession);
   const [request, setRequest] = useState({ pageCount: 1 });
   const [result, setResult] = useState<SessionList['result']>('loading');
 
@@ -39,7 +39,7 @@ export function useSessionList(): SessionList {
     return () => {
       isCurrent = false;
     };
-  }, [openSession, request, sessionManager]);
+  }, [currentSession, request, sessionManager]);
 
   const loadNextPage = useCallback(
     () => setRequest(({ pageCount }) => ({ pageCount: pageCount + 1 })),
