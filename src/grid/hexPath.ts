@@ -9,6 +9,14 @@ export interface PathSegment {
   points: Point[];
 }
 
+/** Parsing path text is the largest cost of a redraw, so this removes what SVG lets it omit. */
+function compactPath(path: string): string {
+  return path
+    .replaceAll('l0 ', 'v')
+    .replace(/l(-?\d+) 0(?!\d)/g, 'h$1')
+    .replaceAll(' -', '-');
+}
+
 /** Relative commands from (0, 0): one `M x y` prefix then positions the whole path. */
 export function formatRelativePath(segments: PathSegment[]): string {
   let position: Point = { x: 0, y: 0 };
@@ -19,7 +27,7 @@ export function formatRelativePath(segments: PathSegment[]): string {
       command + roundedPoints.map(({ x, y }) => `${x - position.x} ${y - position.y}`).join(' ');
     position = roundedPoints[roundedPoints.length - 1];
   }
-  return path;
+  return compactPath(path);
 }
 
 const CORNER_ROUNDING = 0.11;

@@ -45,6 +45,6 @@ export function getModeIntervals(mode: Mode): number[] {
 
 /** The zero-based scale degree of `midi`, or null when it is out of scale. */
 export function getScaleDegree(midi: number, { tonic, mode }: MusicalKey): number | null {
-  const degree = getModeIntervals(mode).indexOf(floorMod(midi - tonic, 12));
-  return degree === -1 ? null : degree;
+  const ionianDegree = IONIAN_INTERVALS.indexOf(floorMod(midi - tonic + getModeOffset(mode), 12));
+  return ionianDegree === -1 ? null : floorMod(ionianDegree - MODES.indexOf(mode), 7);
 }

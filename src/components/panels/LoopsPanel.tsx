@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LOOP_BARS, TRACK_INDICES } from '@/src/session/model';
@@ -42,6 +42,21 @@ function ClickToggles(): ReactNode {
   );
 }
 
+/** Mounts one row per frame during the fade-in: all four at once would delay notes on a slow CPU. */
+function TrackRows(): ReactNode {
+  const [mountedCount, setMountedCount] = useState(0);
+  useEffect(() => {
+    if (mountedCount === TRACK_INDICES.length) return;
+    const requestId = requestAnimationFrame(() => setMountedCount(mountedCount + 1));
+    return () => cancelAnimationFrame(requestId);
+  }, [mountedCount]);
+  return TRACK_INDICES.map((trackIndex) => (
+    <View key={trackIndex} style={styles.flexible}>
+      {trackIndex < mountedCount && <TrackRow trackIndex={trackIndex} />}
+    </View>
+  ));
+}
+
 function TempoRow(): ReactNode {
   const colors = useTheme();
   const tempoBpm = useAppSelector((state) => selectSession(state).tempoBpm);
@@ -68,9 +83,7 @@ export function LoopsPanel(): ReactNode {
 
   return (
     <Panel title="Loops" accessory={<ClickToggles />}>
-      {TRACK_INDICES.map((trackIndex) => (
-        <TrackRow key={trackIndex} trackIndex={trackIndex} />
-      ))}
+      <TrackRows />
       <View style={[styles.row, styles.settings, { borderColor: colors.outline }]}>
         <ControlText variant="label" color={colors.secondaryText}>
           Bars
