@@ -9,7 +9,7 @@ export interface PathSegment {
   points: Point[];
 }
 
-/** Parsing path text is the largest cost of a redraw, so this removes what SVG lets it omit. */
+/** Every redraw parses the path text, so this removes what SVG lets it omit. */
 function compactPath(path: string): string {
   return path
     .replaceAll('l0 ', 'v')

@@ -9,7 +9,8 @@ import { CORNER_RADIUS, getHexCenter, ROW_SPACING } from './hexGeometry';
 import type { HexLabel } from './hexLabels';
 import { HEX_FACE_OUTLINE, HEX_UNITS } from './hexPath';
 
-const TILE_WIDTH_PT = 280;
+// Smaller tiles mean more elements per redraw, and larger ones more hexes off screen.
+const TILE_WIDTH_PT = 320;
 // Beyond the partly visible hexes, so that a tile is drawn before a pan reveals it.
 const OVERSCAN_HEXES = 0.5;
 
