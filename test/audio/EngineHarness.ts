@@ -69,7 +69,7 @@ export class EngineHarness {
     this.contexts.push(context);
     this.deviceListener = listener;
     return {
-      context: context as any,
+      context,
       getBufferDuration: () => BUFFER_SECONDS,
       getOutputLatency: () => OUTPUT_LATENCY_SECONDS,
       resume: () => this.resumeContext(context),

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from './RecordingContext';
 
-export const getFrequencyHz = (midi: number) => 440 * 2 ** ((midi - 69) / 12);
+const getFrequencyHz = (midi: number) => 440 * 2 ** ((midi - 69) / 12);
 
 /** Rendered mono samples. Times are in seconds. */
 export class Signal {
